@@ -1,0 +1,18 @@
+import { defineConfig } from '@playwright/test';
+
+import { createLoopbackLaunchOptions } from './dev/server/chromiumOptions';
+
+export default defineConfig({
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  retries: 0,
+  timeout: 90_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: { launchOptions: createLoopbackLaunchOptions() },
+  projects: [
+    { name: 'page-chromium', testDir: 'test/page' },
+    { name: 'page-webkit', testDir: 'test/page' },
+    { name: 'flows', testDir: 'test/flows' },
+  ],
+});
