@@ -1,0 +1,25 @@
+import type { AppServices } from '../services';
+
+/**
+ * Runs `deleteRows`, then deletes the archive files that only those rows referred to. A file that
+ * is being written and has no row yet is not affected.
+ */
+export async function deleteRowsAndFiles(
+  { repository, archive }: Pick<AppServices, 'repository' | 'archive'>,
+  deleteRows: () => Promise<void>,
+): Promise<void> {
+  const previousFileIds = await repository.listReferencedFileIds();
+  await deleteRows();
+  await deleteUnreferencedFiles({ repository, archive }, previousFileIds);
+}
+
+/** Deletes those of `fileIds` that no saved copy refers to. */
+export async function deleteUnreferencedFiles(
+  { repository, archive }: Pick<AppServices, 'repository' | 'archive'>,
+  fileIds: string[],
+): Promise<void> {
+  const referencedFileIds = new Set(await repository.listReferencedFileIds());
+  for (const fileId of fileIds) {
+    if (!referencedFileIds.has(fileId)) await archive.deleteFile(fileId);
+  }
+}
