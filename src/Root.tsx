@@ -1,0 +1,45 @@
+import { useFonts } from 'expo-font';
+import { ExpoRoot } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { DatabaseErrorScreen } from './components/shell/DatabaseErrorScreen';
+import { FONT_SOURCES } from './design/fonts';
+import { AppContext } from './hooks/appContext';
+import { useStartup } from './hooks/useStartup';
+import { routeContext } from './routeContext';
+import type { Services } from './services';
+
+void SplashScreen.preventAutoHideAsync();
+
+/** The whole app. Each entry point mounts it with its own `services`. */
+export function Root({ services }: { services: Services }): ReactElement | null {
+  const startup = useStartup(services);
+  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
+  const isLoading = startup.phase === 'opening' || !(areFontsLoaded || fontError);
+
+  useEffect(() => {
+    if (!isLoading) SplashScreen.hide();
+  }, [isLoading]);
+
+  if (isLoading) return null;
+  if (startup.phase === 'failed') {
+    return (
+      <SafeAreaProvider>
+        <DatabaseErrorScreen error={startup.error} onRetry={startup.retry} />
+      </SafeAreaProvider>
+    );
+  }
+  return (
+    <AppContext value={startup.context}>
+      <GestureHandlerRootView>
+        <KeyboardProvider preload={false}>
+          <ExpoRoot context={routeContext} />
+        </KeyboardProvider>
+      </GestureHandlerRootView>
+    </AppContext>
+  );
+}

@@ -1,0 +1,34 @@
+import { useNavigation } from 'expo-router';
+import { useLayoutEffect } from 'react';
+
+import type { DataTopic } from '../services/repository';
+import { useServices } from './appContext';
+
+/**
+ * Calls `refresh` on mount, when it changes, and after each write to `topic`. While the screen is
+ * covered by another, the call is deferred until the screen has focus again.
+ */
+export function useDataRefresh(topic: DataTopic, refresh: () => void): void {
+  const { repository } = useServices();
+  const navigation = useNavigation();
+
+  useLayoutEffect(() => {
+    let isStale = false;
+    function refreshIfVisible(): void {
+      isStale = !navigation.isFocused();
+      if (!isStale) refresh();
+    }
+
+    refresh();
+    const removeWriteListener = repository.subscribe((topics) => {
+      if (topics.includes(topic)) refreshIfVisible();
+    });
+    const removeFocusListener = navigation.addListener('focus', () => {
+      if (isStale) refreshIfVisible();
+    });
+    return () => {
+      removeWriteListener();
+      removeFocusListener();
+    };
+  }, [navigation, refresh, repository, topic]);
+}
