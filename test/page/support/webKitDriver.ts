@@ -1,0 +1,44 @@
+import { expect } from '@playwright/test';
+
+import { VIEWPORT, type BrowserDriver, type Point } from './browserDriver';
+import type { WebKitSession } from './webKitSession';
+
+function createMoveAction({ x, y }: Point) {
+  return { type: 'pointerMove', x: Math.round(x), y: Math.round(y) };
+}
+
+export async function createWebKitDriver(session: WebKitSession): Promise<BrowserDriver> {
+  function evaluate(expression: string) {
+    return session.sendCommand('/execute/sync', { script: `return ${expression};`, args: [] });
+  }
+
+  const toolbarHeight = (await evaluate('outerHeight - innerHeight')) as number;
+  await session.sendCommand('/window/rect', {
+    width: VIEWPORT.width,
+    height: VIEWPORT.height + toolbarHeight,
+  });
+
+  return {
+    evaluate,
+
+    async navigate(url) {
+      await evaluate('(document.isOutgoing = true)');
+      await session.sendCommand('/url', { url });
+      await expect(async () => {
+        expect(await evaluate('Boolean(document.isOutgoing)')).toBe(false);
+      }).toPass({ intervals: [10] });
+    },
+
+    async pressMouse([firstPoint, ...otherPoints]) {
+      const actions = [
+        createMoveAction(firstPoint),
+        { type: 'pointerDown', button: 0 },
+        ...otherPoints.map(createMoveAction),
+        { type: 'pointerUp', button: 0 },
+      ];
+      await session.sendCommand('/actions', {
+        actions: [{ type: 'pointer', id: 'mouse', parameters: { pointerType: 'mouse' }, actions }],
+      });
+    },
+  };
+}
