@@ -6,6 +6,8 @@ import type { PageApi } from '../../protocol/requests';
 export interface PageRuntime extends PageApi {
   /** Posts `ready`, and the selection if there is one. */
   announceDocument(): void;
+  /** True once the document has shown another route, even if it has since returned. */
+  hasRouteChanged(): boolean;
 }
 
 declare global {

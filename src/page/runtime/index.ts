@@ -37,7 +37,7 @@ function createRuntime(options: PageRuntimeOptions): PageRuntime {
   // Capturing on the window precedes any listener of the page that stops propagation.
   addEventListener('selectionchange', selectionReporter.scheduleReport, true);
   options.observeSelection?.(selectionReporter.scheduleReport);
-  observeLocation((pageLocation) => {
+  const { hasRouteChanged } = observeLocation((pageLocation) => {
     postMessage({ kind: 'location', ...pageLocation });
     selectionReporter.repeatReport();
   });
@@ -45,7 +45,7 @@ function createRuntime(options: PageRuntimeOptions): PageRuntime {
     if (event.persisted) announceDocument();
   });
 
-  return { ...api, announceDocument };
+  return { ...api, announceDocument, hasRouteChanged };
 }
 
 /** Starts the runtime unless this document already has one, then posts `ready`. */

@@ -6,6 +6,10 @@ export interface PageLocation {
   title: string;
 }
 
+interface LocationObserver {
+  hasRouteChanged(): boolean;
+}
+
 /** Keeps a page that rewrites its URL on every scroll event below the app's message rate limit. */
 const LOCATION_THROTTLE_MS = 100;
 
@@ -15,6 +19,11 @@ export function readLocation(): PageLocation {
     // An element named "title" shadows `document.title`; the prototype's getter is unaffected.
     title: truncateText(Reflect.get(Document.prototype, 'title', document), MAX_TITLE_LENGTH),
   };
+}
+
+/** The URL without its fragment, unless that is a hash route such as `#/a` or `#!a`. */
+function readRoute(): string {
+  return location.href.replace(/#(?![/!]).*/, '');
 }
 
 function observeHistory(listener: () => void): void {
@@ -48,7 +57,9 @@ function observeTitle(listener: () => void): void {
 }
 
 /** Calls `listener` after the document's URL or title has changed. */
-export function observeLocation(listener: (pageLocation: PageLocation) => void): void {
+export function observeLocation(listener: (pageLocation: PageLocation) => void): LocationObserver {
+  const initialRoute = readRoute();
+  let hasRouteChanged = false;
   let reported = readLocation();
   let isCheckScheduled = false;
 
@@ -61,6 +72,7 @@ export function observeLocation(listener: (pageLocation: PageLocation) => void):
   }
 
   function scheduleCheck(): void {
+    hasRouteChanged ||= readRoute() !== initialRoute;
     if (isCheckScheduled) return;
     isCheckScheduled = true;
     setTimeout(checkLocation, LOCATION_THROTTLE_MS);
@@ -68,4 +80,5 @@ export function observeLocation(listener: (pageLocation: PageLocation) => void):
 
   observeHistory(scheduleCheck);
   observeTitle(scheduleCheck);
+  return { hasRouteChanged: () => hasRouteChanged };
 }

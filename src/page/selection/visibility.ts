@@ -1,0 +1,63 @@
+/** Ruby readings, and elements whose child text is a fallback, a value or metadata. */
+const UNQUOTED_SELECTOR =
+  'rt,rp,noscript,iframe,object,video,audio,canvas,select,textarea,progress,meter,title,desc,defs,style,script';
+
+/** Pages hide text from sighted readers by moving it further than this, in CSS pixels. */
+const OFFSCREEN_OFFSET = -900;
+
+const EMPTY_CLIP_PATTERN = /^rect\(([01]px,? ?){4}\)|^inset\((50|100)%\)/;
+const ICON_FONT_PATTERN = /^"?material (icons|symbols)/i;
+
+function isMovedOffscreen(element: Element, style: CSSStyleDeclaration): boolean {
+  return (
+    parseFloat(style.textIndent) < OFFSCREEN_OFFSET ||
+    (style.position !== 'static' &&
+      ((parseFloat(style.left) < OFFSCREEN_OFFSET && element.getBoundingClientRect().right < 0) ||
+        (parseFloat(style.top) < OFFSCREEN_OFFSET && element.getBoundingClientRect().bottom < 0)))
+  );
+}
+
+function isClipped(element: Element, style: CSSStyleDeclaration): boolean {
+  if (EMPTY_CLIP_PATTERN.test(style.clipPath)) return true;
+  if (/absolute|fixed/.test(style.position) && EMPTY_CLIP_PATTERN.test(style.clip)) return true;
+  if (style.overflow === 'visible' || /^(inline|contents)$/.test(style.display)) return false;
+  const { width, height } = element.getBoundingClientRect();
+  return width <= 1 || height <= 1;
+}
+
+/** True when nothing inside `element` belongs in a quote. */
+export function isSubtreeHidden(element: Element, style: CSSStyleDeclaration): boolean {
+  return (
+    style.display === 'none' ||
+    style.opacity === '0' ||
+    style.contentVisibility === 'hidden' ||
+    element.matches(UNQUOTED_SELECTOR) ||
+    isMovedOffscreen(element, style) ||
+    isClipped(element, style)
+  );
+}
+
+/** True when text with `style` is invisible or unselectable. A descendant can override these. */
+export function isTextHidden(style: CSSStyleDeclaration): boolean {
+  return (
+    style.visibility !== 'visible' ||
+    style.fontSize === '0px' ||
+    style.webkitUserSelect === 'none' ||
+    isTextMasked(style) ||
+    ICON_FONT_PATTERN.test(style.fontFamily)
+  );
+}
+
+/** True when characters are drawn as dots, as in a password field. */
+export function isTextMasked(style: CSSStyleDeclaration): boolean {
+  return /disc|circle|square/.test(style.getPropertyValue('-webkit-text-security'));
+}
+
+/** True for the content of a closed `details` element, which has no style that reveals it. */
+export function isCollapsedDetail(node: Node, parent: Element): boolean {
+  return (
+    parent.localName === 'details' &&
+    !parent.hasAttribute('open') &&
+    (node as Element).localName !== 'summary'
+  );
+}
