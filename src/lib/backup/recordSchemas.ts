@@ -1,0 +1,134 @@
+import * as v from 'valibot';
+
+import { pdfPageSchema, textAnchorSchema } from '../../protocol/anchor';
+import { citationMetadataSchema } from '../../protocol/citationMetadata';
+import {
+  MAX_QUOTE_LENGTH,
+  MAX_TEXT_FRAGMENT_LENGTH,
+  MAX_TITLE_LENGTH,
+} from '../../protocol/constants';
+import { CAPTURE_TYPES, MAX_ANNOTATION_LENGTH } from '../models/capture';
+import type { RecordBatch } from '../models/recordBatch';
+import { MAX_PDF_BYTES } from '../models/savedCopy';
+import { DIGEST_GROUPINGS, SEARCH_ENGINES } from '../models/settings';
+import { MAX_WORKSPACE_NAME_LENGTH } from '../models/workspace';
+import { parseLocalFileUrl, parseWebUrl } from '../urls';
+
+/** Chromium's limit. Navigation events are not subject to the page protocol's shorter one. */
+const MAX_STORED_URL_LENGTH = 2 * 1024 * 1024;
+
+/** Lowercase only: a file id is a file name, and a file system can ignore case. */
+const ID_PATTERN = /^[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+/** `URL` strips tabs and line breaks before parsing, so it does not reject them. */
+const CONTROL_CHARACTER_PATTERN = /\p{Cc}/u;
+/** The output of `encodeURIComponent`, and the commas between terms. */
+const TEXT_FRAGMENT_PATTERN = /^[\w%,.!~*'()-]+$/;
+const CITATION_KEY_PATTERN = /^[\w:-]{1,200}$/;
+
+/** Timestamps are compared as strings, so only the output of `toISOString` is accepted. */
+function isTimestamp(text: string): boolean {
+  return text.length === 24 && new Date(text).toJSON() === text;
+}
+
+export function isWebUrl(url: string): boolean {
+  return !CONTROL_CHARACTER_PATTERN.test(url) && parseWebUrl(url) !== null;
+}
+
+function isLocalFileUrl(url: string): boolean {
+  return parseLocalFileUrl(url) !== null && !CONTROL_CHARACTER_PATTERN.test(url);
+}
+
+const idSchema = v.pipe(v.string(), v.regex(ID_PATTERN));
+const timestampSchema = v.pipe(v.string(), v.check(isTimestamp));
+const titleSchema = v.pipe(v.string(), v.maxLength(MAX_TITLE_LENGTH));
+const nonBlankSchema = v.pipe(v.string(), v.regex(/\S/));
+const urlTextSchema = v.pipe(v.string(), v.maxLength(MAX_STORED_URL_LENGTH));
+const documentUrlSchema = v.pipe(
+  urlTextSchema,
+  v.check((url) => isLocalFileUrl(url) || isWebUrl(url)),
+);
+
+const workspaceSchema = v.object({
+  id: idSchema,
+  name: v.pipe(nonBlankSchema, v.maxLength(MAX_WORKSPACE_NAME_LENGTH)),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+  lastUrl: v.nullable(documentUrlSchema),
+});
+
+const savedCopySchema = v.object({
+  id: idSchema,
+  workspaceId: idSchema,
+  url: documentUrlSchema,
+  title: titleSchema,
+  format: v.picklist(['html', 'pdf']),
+  fileId: idSchema,
+  byteCount: v.pipe(v.number(), v.safeInteger(), v.minValue(0), v.maxValue(MAX_PDF_BYTES)),
+  savedAt: timestampSchema,
+});
+
+const sourceSchema = v.object({
+  id: idSchema,
+  workspaceId: idSchema,
+  url: documentUrlSchema,
+  metadata: citationMetadataSchema,
+  hasPageMetadata: v.boolean(),
+  editedFields: v.pipe(
+    v.array(v.keyof(citationMetadataSchema)),
+    v.maxLength(Object.keys(citationMetadataSchema.entries).length),
+  ),
+  citationKey: v.nullable(v.pipe(v.string(), v.regex(CITATION_KEY_PATTERN))),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+});
+
+const captureSchema = v.object({
+  id: idSchema,
+  workspaceId: idSchema,
+  quote: v.pipe(nonBlankSchema, v.maxLength(MAX_QUOTE_LENGTH)),
+  annotation: v.pipe(v.string(), v.maxLength(MAX_ANNOTATION_LENGTH)),
+  type: v.picklist(CAPTURE_TYPES),
+  pageTitle: titleSchema,
+  pageUrl: documentUrlSchema,
+  anchor: v.nullable(textAnchorSchema),
+  textFragment: v.nullable(
+    v.pipe(v.string(), v.maxLength(MAX_TEXT_FRAGMENT_LENGTH), v.regex(TEXT_FRAGMENT_PATTERN)),
+  ),
+  pdfPage: v.nullable(pdfPageSchema),
+  isTyped: v.boolean(),
+  savedCopyId: v.nullable(idSchema),
+  isDone: v.boolean(),
+  capturedAt: timestampSchema,
+  updatedAt: timestampSchema,
+});
+
+const trailEntrySchema = v.object({
+  id: idSchema,
+  workspaceId: idSchema,
+  url: documentUrlSchema,
+  visitedUrl: documentUrlSchema,
+  title: titleSchema,
+  firstVisitedAt: timestampSchema,
+  lastVisitedAt: timestampSchema,
+  visitCount: v.pipe(v.number(), v.safeInteger(), v.minValue(1)),
+});
+
+const settingsSchema = v.object({
+  searchEngine: v.picklist(SEARCH_ENGINES),
+  digestGroupBy: v.picklist(DIGEST_GROUPINGS),
+  digestIncludeAnnotations: v.boolean(),
+  digestLinkToPassages: v.boolean(),
+  digestIncludeReferences: v.boolean(),
+  readerFontSize: v.pipe(v.number(), v.minValue(11), v.maxValue(48)),
+  lastWorkspaceId: v.nullable(idSchema),
+  updatedAt: v.nullable(timestampSchema),
+});
+
+export const recordBatchSchema = v.variant('kind', [
+  v.object({ kind: v.literal('workspaces'), records: v.array(workspaceSchema) }),
+  v.object({ kind: v.literal('savedCopies'), records: v.array(savedCopySchema) }),
+  v.object({ kind: v.literal('sources'), records: v.array(sourceSchema) }),
+  v.object({ kind: v.literal('captures'), records: v.array(captureSchema) }),
+  v.object({ kind: v.literal('trail'), records: v.array(trailEntrySchema) }),
+  v.object({ kind: v.literal('settings'), records: v.array(settingsSchema) }),
+]) satisfies v.GenericSchema<unknown, RecordBatch>;
