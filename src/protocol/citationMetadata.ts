@@ -1,6 +1,8 @@
 import * as v from 'valibot';
 
-const fieldSchema = v.pipe(v.string(), v.maxLength(1000));
+import { MAX_AUTHOR_COUNT, MAX_FIELD_LENGTH } from './citationLimits';
+
+const fieldSchema = v.pipe(v.string(), v.maxLength(MAX_FIELD_LENGTH));
 
 const authorSchema = v.variant('kind', [
   v.object({ kind: v.literal('person'), family: fieldSchema, given: fieldSchema }),
@@ -12,7 +14,7 @@ export type Author = v.InferOutput<typeof authorSchema>;
 /** Bibliographic fields of a source. An unknown field is the empty string. */
 export const citationMetadataSchema = v.object({
   title: fieldSchema,
-  authors: v.pipe(v.array(authorSchema), v.maxLength(3000)),
+  authors: v.pipe(v.array(authorSchema), v.maxLength(MAX_AUTHOR_COUNT)),
   /** `YYYY`, `YYYY-MM` or `YYYY-MM-DD`. */
   date: fieldSchema,
   journal: fieldSchema,

@@ -1,0 +1,51 @@
+import type { TextAnchor } from '../../protocol/anchor';
+import { MAX_COPY_HTML_LENGTH } from '../../protocol/constants';
+import type { PageRequestParams, PageResult } from '../../protocol/requests';
+import { keepArticle } from './keepArticle';
+import { keepPassages } from './keepPassages';
+import { renderSnapshot } from './renderSnapshot';
+import { sanitizeElement } from './sanitizeCopy';
+import { takeSnapshot } from './takeSnapshot';
+
+/** About ten times the size of the longest encyclopaedia articles. */
+const MAX_ELEMENT_COUNT = 250_000;
+
+/** Holds a quote from a form field, or one that the page removed before the copy was made. */
+function renderAbsentPassage({ exact }: TextAnchor, output: Document): Element {
+  const section = output.createElement('section');
+  const note = output.createElement('small');
+  const quotation = output.createElement('blockquote');
+  note.textContent = 'Selected on the page, but not part of its text when this copy was saved:';
+  quotation.textContent = exact;
+  section.append(output.createElement('hr'), note, quotation);
+  return section;
+}
+
+/** Returns the page's main content and `passages`, in page order, as sanitised HTML. */
+export function extractCopy({
+  passages,
+}: PageRequestParams['extractCopy']): PageResult<'extractCopy'> {
+  const elementCount = document.getElementsByTagName('*').length;
+  if (elementCount > MAX_ELEMENT_COUNT) {
+    throw new Error(`The page has ${elementCount} elements; the limit is ${MAX_ELEMENT_COUNT}`);
+  }
+
+  const snapshot = takeSnapshot();
+  keepArticle(snapshot);
+  const absentAnchors = keepPassages(
+    snapshot.leaves,
+    passages.map(({ anchor }) => anchor),
+  );
+
+  // This document has no browsing context, so its elements load nothing and run nothing.
+  const output = document.implementation.createHTMLDocument();
+  const content = renderSnapshot(snapshot.root, output);
+  content.append(...absentAnchors.map((anchor) => renderAbsentPassage(anchor, output)));
+  sanitizeElement(content);
+
+  const html = content.outerHTML;
+  if (html.length > MAX_COPY_HTML_LENGTH) {
+    throw new Error(`The copy has ${html.length} characters; the limit is ${MAX_COPY_HTML_LENGTH}`);
+  }
+  return { html };
+}

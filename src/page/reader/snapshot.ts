@@ -1,0 +1,54 @@
+// A snapshot is the rendered page as plain objects. Each later step marks the nodes to keep.
+
+interface SnapshotBase {
+  parent: SnapshotElement | null;
+  isKept: boolean;
+}
+
+export interface SnapshotElement extends SnapshotBase {
+  kind: 'element';
+  /** The tag in the copy, which can differ from that of `source`. */
+  tagName: string;
+  isBlock: boolean;
+  source: Element;
+  children: SnapshotNode[];
+}
+
+export interface SnapshotLeaf extends SnapshotBase {
+  /**
+   * `lines` is text whose line breaks are rendered. `hidden` text is never written to the copy; it
+   * is recorded because an anchor can include it. The `text` of an `image` is its description.
+   */
+  kind: 'text' | 'lines' | 'hidden' | 'image' | 'formula';
+  text: string;
+  /** The element that holds the text, or that draws the image or formula. */
+  source: Element;
+}
+
+export type SnapshotNode = SnapshotElement | SnapshotLeaf;
+
+export interface Snapshot {
+  root: SnapshotElement;
+  /** In reading order. */
+  leaves: SnapshotLeaf[];
+}
+
+/** Keeps `node` and its ancestors. */
+export function keepNode(node: SnapshotNode): void {
+  for (
+    let current: SnapshotNode | null = node;
+    current && !current.isKept;
+    current = current.parent
+  ) {
+    current.isKept = true;
+  }
+}
+
+export function keepSubtree(node: SnapshotNode): void {
+  keepNode(node);
+  if (node.kind === 'element') node.children.forEach(keepSubtree);
+}
+
+export function hasVisibleText(leaf: SnapshotLeaf): boolean {
+  return leaf.kind !== 'hidden' && /\S/.test(leaf.text);
+}
