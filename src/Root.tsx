@@ -37,7 +37,7 @@ export function Root({ services }: { services: Services }): ReactElement | null 
     <AppContext value={startup.context}>
       <GestureHandlerRootView>
         <KeyboardProvider preload={false}>
-          <ExpoRoot context={routeContext} />
+          <ExpoRoot context={routeContext} location={startup.initialPath} />
         </KeyboardProvider>
       </GestureHandlerRootView>
     </AppContext>

@@ -10,6 +10,8 @@ export interface Palette {
   cardFill: string;
   selectedFill: string;
   buttonFill: string;
+  /** Background of a search match. */
+  matchFill: string;
   hairline: string;
   strongBorder: string;
   /** Opaque surface of dialogs, sheets and toasts. */
@@ -35,6 +37,7 @@ export const PALETTES: Record<ColorScheme, Palette> = {
     cardFill: 'rgba(0,0,0,0.03)',
     selectedFill: 'rgba(0,0,0,0.06)',
     buttonFill: 'rgba(0,0,0,0.08)',
+    matchFill: 'rgba(0,0,0,0.12)',
     hairline: 'rgba(0,0,0,0.08)',
     strongBorder: 'rgba(0,0,0,0.24)',
     dialog: '#FFFFFF',
@@ -55,6 +58,7 @@ export const PALETTES: Record<ColorScheme, Palette> = {
     cardFill: 'rgba(255,255,255,0.06)',
     selectedFill: 'rgba(255,255,255,0.12)',
     buttonFill: 'rgba(255,255,255,0.14)',
+    matchFill: 'rgba(255,255,255,0.24)',
     hairline: 'rgba(255,255,255,0.12)',
     strongBorder: 'rgba(255,255,255,0.32)',
     dialog: '#1C1C1E',

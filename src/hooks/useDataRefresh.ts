@@ -5,10 +5,10 @@ import type { DataTopic } from '../services/repository';
 import { useServices } from './appContext';
 
 /**
- * Calls `refresh` on mount, when it changes, and after each write to `topic`. While the screen is
- * covered by another, the call is deferred until the screen has focus again.
+ * Calls `refresh` after each write to `topic`. While the screen is covered by another, the call is
+ * deferred until the screen has focus again.
  */
-export function useDataRefresh(topic: DataTopic, refresh: () => void): void {
+export function useWriteListener(topic: DataTopic, refresh: () => void): void {
   const { repository } = useServices();
   const navigation = useNavigation();
 
@@ -19,7 +19,6 @@ export function useDataRefresh(topic: DataTopic, refresh: () => void): void {
       if (!isStale) refresh();
     }
 
-    refresh();
     const removeWriteListener = repository.subscribe((topics) => {
       if (topics.includes(topic)) refreshIfVisible();
     });
@@ -31,4 +30,12 @@ export function useDataRefresh(topic: DataTopic, refresh: () => void): void {
       removeFocusListener();
     };
   }, [navigation, refresh, repository, topic]);
+}
+
+/** Like `useWriteListener`, and also calls `refresh` on mount and whenever it changes. */
+export function useDataRefresh(topic: DataTopic, refresh: () => void): void {
+  useLayoutEffect(() => {
+    refresh();
+  }, [refresh]);
+  useWriteListener(topic, refresh);
 }

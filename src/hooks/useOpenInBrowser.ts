@@ -4,7 +4,7 @@ import { useCallback } from 'react';
 import type { OpenRequest } from '../lib/store/openRequests';
 import { useStores } from './appContext';
 
-const BROWSER_ROUTE_NAME = 'workspaces/[workspaceId]/index';
+export const BROWSER_ROUTE_NAME = 'workspaces/[workspaceId]/index';
 
 /** Returns a function that brings a workspace's Browser to the front and has it open a URL. */
 export function useOpenInBrowser(): (request: OpenRequest) => void {

@@ -2,16 +2,25 @@ import { useEffect, useState } from 'react';
 
 import { createAppStores } from '../lib/store/appStores';
 import type { Services } from '../services';
+import { deleteOrphanedData } from '../workflows/archiveCleanup';
 import type { AppContextValue } from './appContext';
 
 export type StartupState =
   | { phase: 'opening' }
-  | { phase: 'ready'; context: AppContextValue }
+  | { phase: 'ready'; context: AppContextValue; initialPath: string }
   | { phase: 'failed'; error: unknown; retry(): void };
 
-async function openApp({ openRepository, ...services }: Services): Promise<AppContextValue> {
-  const repository = await openRepository();
-  return { services: { ...services, repository }, stores: await createAppStores(repository) };
+async function openApp({ openRepository, ...otherServices }: Services): Promise<StartupState> {
+  const services = { ...otherServices, repository: await openRepository() };
+  const stores = await createAppStores(services.repository);
+  const { lastWorkspaceId } = stores.settings.getState();
+  // A failure leaves only unused files behind, and the next launch tries again.
+  deleteOrphanedData(services).catch(() => undefined);
+  return {
+    phase: 'ready',
+    context: { services, stores },
+    initialPath: lastWorkspaceId ? `/workspaces/${lastWorkspaceId}` : '/',
+  };
 }
 
 /** Opens the database and creates the app's stores. */
@@ -20,10 +29,8 @@ export function useStartup(services: Services): StartupState {
 
   useEffect(() => {
     if (state.phase !== 'opening') return;
-    openApp(services).then(
-      (context) => setState({ phase: 'ready', context }),
-      (error: unknown) =>
-        setState({ phase: 'failed', error, retry: () => setState({ phase: 'opening' }) }),
+    openApp(services).then(setState, (error: unknown) =>
+      setState({ phase: 'failed', error, retry: () => setState({ phase: 'opening' }) }),
     );
   }, [services, state.phase]);
 

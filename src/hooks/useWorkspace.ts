@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 
 import type { CaptureCounts } from '../lib/models/capture';
-import type { Workspace } from '../lib/models/workspace';
+import type { Workspace, WorkspaceSummary } from '../lib/models/workspace';
 import { useServices } from './appContext';
 import { useQuery, type Query } from './useQuery';
 
@@ -18,5 +18,13 @@ export function useCaptureCounts(workspaceId: string): Query<CaptureCounts> {
   return useQuery(
     'captures',
     useCallback(() => repository.countsByType(workspaceId), [repository, workspaceId]),
+  );
+}
+
+export function useWorkspaces(): Query<WorkspaceSummary[]> {
+  const { repository } = useServices();
+  return useQuery(
+    'workspaces',
+    useCallback(() => repository.listWorkspaces(), [repository]),
   );
 }

@@ -22,3 +22,8 @@ export function formatRelativeDate(time: string, now: Date): string {
   if (day.add(1, 'day').isSame(now, 'day')) return 'Yesterday';
   return formatDate(time);
 }
+
+/** True when both times are given and fall on the same local day. */
+export function isSameDay(time: string, otherTime: string | undefined): boolean {
+  return otherTime !== undefined && dayjs(time).isSame(otherTime, 'day');
+}

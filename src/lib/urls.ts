@@ -42,6 +42,11 @@ export function removeFragment(url: string): string {
   return fragmentIndex < 0 ? url : url.slice(0, fragmentIndex);
 }
 
+/** Removes `user:password@`, which must not reach a digest. */
+export function removeCredentials(url: string): string {
+  return url.replace(/^(https?:\/\/)[^/\\?#]*@/i, '$1');
+}
+
 /** Returns the trail's key for `url`: no credentials, no fragment, no trailing slash on the path. */
 export function normalizeUrl(url: string): string {
   const parsedUrl = parseWebUrl(url);

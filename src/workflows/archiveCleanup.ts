@@ -23,3 +23,15 @@ export async function deleteUnreferencedFiles(
     if (!referencedFileIds.has(fileId)) await archive.deleteFile(fileId);
   }
 }
+
+/**
+ * Deletes the sources and saved copies of deleted captures, and files that a killed process left
+ * without a row. Call it only at launch, when no Undo is pending and no file is being written.
+ */
+export async function deleteOrphanedData(
+  services: Pick<AppServices, 'repository' | 'archive'>,
+): Promise<void> {
+  const fileIds = await services.archive.listFileNames();
+  await services.repository.deleteOrphans();
+  await deleteUnreferencedFiles(services, fileIds);
+}

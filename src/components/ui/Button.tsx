@@ -20,7 +20,7 @@ const LABEL_COLORS: Record<ButtonVariant, ColorName> = {
   dangerText: 'danger',
 };
 
-function getSurfaceStyle(variant: ButtonVariant, colors: Palette): ViewStyle | null {
+function getSurfaceStyle(variant: ButtonVariant, colors: Palette): ViewStyle {
   switch (variant) {
     case 'solid':
       return { backgroundColor: colors.ink };
@@ -30,8 +30,9 @@ function getSurfaceStyle(variant: ButtonVariant, colors: Palette): ViewStyle | n
       return { borderWidth: 1, borderColor: colors.strongBorder };
     case 'danger':
       return { backgroundColor: getTint(colors.danger) };
-    default:
-      return null;
+    case 'text':
+    case 'dangerText':
+      return { paddingHorizontal: SPACE.sm };
   }
 }
 
@@ -77,6 +78,7 @@ export function Button({
 const styles = StyleSheet.create({
   button: {
     ...CORNERS.card,
+    minWidth: MIN_TARGET_SIZE,
     minHeight: BUTTON_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',

@@ -59,6 +59,6 @@ export function FormSheet({
 const styles = StyleSheet.create({
   header: { gap: SPACE.sm, paddingTop: SPACE.md, paddingBottom: SPACE.sm },
   actions: { flexDirection: 'row', justifyContent: 'space-between' },
-  cancel: { marginLeft: -SPACE.md },
+  cancel: { marginLeft: -SPACE.sm },
   save: { paddingHorizontal: SPACE.lg },
 });

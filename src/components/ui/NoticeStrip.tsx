@@ -38,6 +38,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
+    paddingRight: SPACE.sm,
   },
   status: {
     flexGrow: 1,

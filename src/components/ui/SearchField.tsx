@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { CORNERS, MIN_TARGET_SIZE, ROW_GAP, SPACE } from '../../design/layout';
@@ -13,9 +13,11 @@ interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
   value: string;
   onChangeText(text: string): void;
+  /** Replaces the clear button. */
+  trailing?: ReactNode;
 }
 
-export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactElement {
+export function SearchField({ label, trailing, ...inputProps }: SearchFieldProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={[styles.field, { backgroundColor: colors.selectedFill }]}>
@@ -30,7 +32,8 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactEl
         {...inputProps}
         style={[styles.input, { color: colors.ink }]}
       />
-      {inputProps.value !== '' && (
+      {trailing}
+      {!trailing && inputProps.value !== '' && (
         <IconButton
           icon="x-circle"
           label="Clear search"

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast as sonner, Toaster } from 'sonner-native';
 
@@ -20,10 +20,12 @@ const TOAST_KINDS = {
   success: { icon: 'check-circle', durationMs: 2000 },
   info: { icon: 'info', durationMs: 4000 },
   error: { icon: 'alert-circle', durationMs: 4000 },
-} satisfies Record<string, { icon: IconName; durationMs: number }>;
+  progress: { icon: null, durationMs: Infinity },
+} satisfies Record<string, { icon: IconName | null; durationMs: number }>;
 
 function ToastCard({ message, kind = 'success', action }: Toast): ReactElement {
   const { colors } = useTheme();
+  const { icon } = TOAST_KINDS[kind];
   useAnnouncement(message);
   const surface = {
     backgroundColor: colors.dialog,
@@ -32,7 +34,11 @@ function ToastCard({ message, kind = 'success', action }: Toast): ReactElement {
   };
   return (
     <View role={kind === 'error' ? 'alert' : 'status'} style={[styles.toast, surface]}>
-      <Icon name={TOAST_KINDS[kind].icon} size="row" color={kind === 'error' ? 'danger' : 'ink'} />
+      {icon ? (
+        <Icon name={icon} size="row" color={kind === 'error' ? 'danger' : 'ink'} />
+      ) : (
+        <ActivityIndicator color={colors.ink} aria-hidden />
+      )}
       <AppText variant="bodyMedium" style={styles.message}>
         {message}
       </AppText>
@@ -91,5 +97,5 @@ const styles = StyleSheet.create({
     borderWidth: BORDER_WIDTH,
   },
   message: { flexShrink: 1, paddingVertical: ROW_GAP },
-  action: { marginRight: -SPACE.md },
+  action: { marginRight: -SPACE.sm },
 });

@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 export interface ToastOptions {
-  /** Defaults to `success`. */
-  kind?: 'success' | 'info' | 'error';
+  /** Defaults to `success`. A `progress` toast stays until the next toast replaces it. */
+  kind?: 'success' | 'info' | 'error' | 'progress';
   action?: { label: string; onPress(): void };
 }
 

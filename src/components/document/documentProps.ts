@@ -1,0 +1,6 @@
+import type { DocumentStore } from '../../lib/store/document';
+
+export interface DocumentProps {
+  workspaceId: string;
+  documentStore: DocumentStore;
+}

@@ -1,0 +1,18 @@
+import type { AppServices } from '../services';
+import type { FileStore } from '../services/files';
+
+async function deleteAllFiles(store: FileStore): Promise<void> {
+  for (const name of await store.listFileNames()) await store.deleteFile(name);
+}
+
+/** Rows go first: if that write fails, every saved copy still has its file. */
+export async function deleteAllData(
+  services: Pick<AppServices, 'repository' | 'archive' | 'exports' | 'siteData'>,
+): Promise<void> {
+  await services.repository.deleteAll();
+  await Promise.all([
+    deleteAllFiles(services.archive),
+    deleteAllFiles(services.exports),
+    services.siteData.clear(),
+  ]);
+}
