@@ -6,13 +6,26 @@ import {
   MAX_PAGE_LABEL_LENGTH,
 } from './constants';
 
+const textSchema = v.pipe(v.string(), v.maxLength(MAX_ANCHOR_TEXT_LENGTH));
+const integerSchema = v.pipe(v.number(), v.safeInteger());
 const contextSchema = v.pipe(v.string(), v.maxLength(MAX_ANCHOR_CONTEXT_LENGTH));
 
 /** Locates a passage by its text and context. A W3C TextQuoteSelector is a valid anchor. */
 export const textAnchorSchema = v.object({
-  exact: v.pipe(v.string(), v.maxLength(MAX_ANCHOR_TEXT_LENGTH)),
+  exact: textSchema,
   prefix: contextSchema,
   suffix: contextSchema,
+  /** `exact` without the text that was hidden. Present only when they differ. */
+  visibleText: v.optional(textSchema),
+  /**
+   * How well the most similar other passage of the page matched this anchor when it was made. A
+   * later match that scores no better may be that other passage, and is rejected.
+   */
+  rivalScore: v.optional(integerSchema),
+  /** As `rivalScore`, among the visible repetitions of `exact`. Absent when there were none. */
+  duplicateScore: v.optional(integerSchema),
+  /** Zero-based position among the visible repetitions that also share the whole context. */
+  occurrenceIndex: v.optional(v.pipe(integerSchema, v.minValue(0))),
 });
 export type TextAnchor = v.InferOutput<typeof textAnchorSchema>;
 

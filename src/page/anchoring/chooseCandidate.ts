@@ -1,0 +1,96 @@
+// Decides which candidate, if any, is the quote. Lengths and scores count folded characters.
+import type { TextAnchor } from '../../protocol/anchor';
+import { scoreTextAfter, scoreTextBefore, type Candidate } from './candidates';
+import type { Pattern } from './pattern';
+import { sliceBefore, toTextSpan, type TextIndex, type TextSpan } from './textIndex';
+
+/** A side of the context agrees when this much of it matches: about three words. */
+const MIN_SIDE_SCORE = 16;
+/** The highest error rate of a quote, by the number of sides whose context agrees. */
+export const MAX_ERROR_RATES = [0.15, 0.3, 0.5];
+/** This much quote and context is unlikely to recur by chance: about six words. */
+const MIN_EVIDENCE = 28;
+/** An edited quote, or one whose duplicates are unknown, needs this length to stand alone. */
+const MIN_STANDALONE_LENGTH = 48;
+/** How much a rival's score can rise through unrelated edits around it. */
+const RIVAL_MARGIN = 8;
+/** An ideograph, kana or jamo pair carries as much information as several Latin letters. */
+const CJK_WEIGHT = 3;
+const CJK_PATTERN = /[\u3040-\u9fff]{2}/;
+
+export function isSpanHidden(index: TextIndex, foldedSpan: TextSpan): boolean {
+  return index.isHidden?.(toTextSpan(index, foldedSpan)) ?? false;
+}
+
+function countAgreeingSides(pattern: Pattern, candidate: Candidate, weight: number): number {
+  const isAgreeing = (score: number, context: string): boolean =>
+    score > 0 && (score * weight >= MIN_SIDE_SCORE || score === context.length);
+  return (
+    Number(isAgreeing(candidate.prefixScore, pattern.prefix)) +
+    Number(isAgreeing(candidate.suffixScore, pattern.suffix))
+  );
+}
+
+/**
+ * Deleting a quote moves its neighbour into its position, where it inherits one side of the context.
+ * The neighbour gives itself away by matching the other side better than it matches the quote.
+ */
+function isFormerNeighbor(text: string, pattern: Pattern, candidate: Candidate): boolean {
+  const { prefix, quote, suffix, whole } = pattern;
+  const { start, end, prefixScore, suffixScore, errorRate } = candidate;
+  const tieBreaker = errorRate > 0 ? 1 : 0;
+  const head = whole.slice(prefix.length, prefix.length + suffix.length);
+  const tail = sliceBefore(whole, prefix.length + quote.length, prefix.length);
+  return (
+    scoreTextAfter(text, start, suffix) >
+      Math.max(MIN_SIDE_SCORE, suffixScore, scoreTextAfter(text, start, head) - tieBreaker) ||
+    scoreTextBefore(text, end, prefix) >
+      Math.max(MIN_SIDE_SCORE, prefixScore, scoreTextBefore(text, end, tail) - tieBreaker)
+  );
+}
+
+function isAcceptable(
+  index: TextIndex,
+  anchor: TextAnchor,
+  pattern: Pattern,
+  candidate: Candidate,
+): boolean {
+  const { errorRate, score } = candidate;
+  const weight = CJK_PATTERN.test(pattern.quote) ? CJK_WEIGHT : 1;
+  const sideCount = countAgreeingSides(pattern, candidate, weight);
+  if (errorRate > MAX_ERROR_RATES[sideCount]) return false;
+
+  const isKnownExact = errorRate === 0 && anchor.rivalScore !== undefined;
+  const minEvidence = sideCount > 0 || isKnownExact ? MIN_EVIDENCE : MIN_STANDALONE_LENGTH;
+  if ((pattern.quote.length + score) * weight < minEvidence) return false;
+
+  const isVisibleExact = errorRate === 0 && !isSpanHidden(index, candidate);
+  const scoreToBeat = isVisibleExact ? anchor.duplicateScore : anchor.rivalScore;
+  if (scoreToBeat !== undefined && score <= scoreToBeat + RIVAL_MARGIN) return false;
+  return !isFormerNeighbor(index.folded, pattern, candidate);
+}
+
+/** Returns the candidate that is the anchor's passage, or null if none has enough evidence. */
+export function chooseCandidate(
+  index: TextIndex,
+  anchor: TextAnchor,
+  pattern: Pattern,
+  candidates: Candidate[],
+): Candidate | null {
+  const [best, ...others] = candidates
+    .filter((candidate) => isAcceptable(index, anchor, pattern, candidate))
+    .sort((first, second) => second.score - first.score);
+  if (!best) return null;
+
+  // An exact copy elsewhere outranks similar text that has only one of the old neighbours.
+  const isDoubtful = best.errorRate > 0 && countAgreeingSides(pattern, best, 1) < 2;
+  const replacement = others.find(
+    (other) =>
+      !isSpanHidden(index, other) &&
+      ((isDoubtful && other.errorRate === 0) ||
+        (other.errorRate <= best.errorRate &&
+          other.score >= best.score / 2 &&
+          isSpanHidden(index, best))),
+  );
+  return replacement ?? best;
+}

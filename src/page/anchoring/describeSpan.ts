@@ -1,0 +1,90 @@
+import type { TextAnchor } from '../../protocol/anchor';
+import { MAX_ANCHOR_CONTEXT_LENGTH, MAX_ANCHOR_TEXT_LENGTH } from '../../protocol/constants';
+import { createCandidate, findCandidates, MAX_QUOTE_PENALTY, type Candidate } from './candidates';
+import { isSpanHidden, MAX_ERROR_RATES } from './chooseCandidate';
+import { findIntactSpans, MAX_OCCURRENCE_COUNT } from './locateAnchors';
+import { createPattern, type Pattern } from './pattern';
+import { runInSlices, type Task } from './slices';
+import {
+  findOccurrences,
+  toFoldedSpan,
+  toTextSpan,
+  type TextIndex,
+  type TextSpan,
+} from './textIndex';
+import { collapseWhiteSpace } from './typography';
+
+/** Folded characters on each side. A longer context is tried while another span scores too well. */
+const CONTEXT_LENGTHS = [64, 160, 480];
+/** How far the quote must outscore every other span, so that it still wins after edits. */
+const MIN_LEAD = 72;
+
+function removeLoneSurrogates(text: string): string {
+  return text.replace(/\p{Cs}/gu, '');
+}
+
+function readAnchor(index: TextIndex, foldedSpan: TextSpan, contextLength: number): TextAnchor {
+  const { text, textOffsets, folded } = index;
+  const { start, end } = toTextSpan(index, foldedSpan);
+  const prefixStart = textOffsets[foldedSpan.start - contextLength] ?? 0;
+  const suffixEnd = textOffsets[Math.min(folded.length, foldedSpan.end + contextLength)];
+  const prefix = collapseWhiteSpace(text.slice(prefixStart, start));
+  const suffix = collapseWhiteSpace(text.slice(end, suffixEnd));
+  return {
+    exact: collapseWhiteSpace(text.slice(start, end)),
+    prefix: removeLoneSurrogates(prefix.slice(-MAX_ANCHOR_CONTEXT_LENGTH)),
+    suffix: removeLoneSurrogates(suffix.slice(0, MAX_ANCHOR_CONTEXT_LENGTH)),
+  };
+}
+
+/** Finds the spans that could be taken for `ownSpan` once it is deleted, and that context can tell apart. */
+function* findRivals(index: TextIndex, pattern: Pattern, ownSpan: TextSpan): Task<Candidate[]> {
+  const { folded } = index;
+  const { prefix, quote, suffix } = pattern;
+  const candidates = yield* findCandidates(index, pattern);
+  for (const start of findOccurrences(folded, quote, MAX_OCCURRENCE_COUNT)) {
+    candidates.push(createCandidate(folded, pattern, { start, end: start + quote.length }, 0));
+    yield;
+  }
+  return candidates.filter(
+    ({ start, end, errorRate, score }) =>
+      (end <= ownSpan.start || start >= ownSpan.end) &&
+      errorRate <= Math.max(...MAX_ERROR_RATES) &&
+      score < prefix.length + suffix.length,
+  );
+}
+
+function getBestScore(candidates: Candidate[]): number {
+  return Math.max(-MAX_QUOTE_PENALTY, ...candidates.map(({ score }) => score));
+}
+
+function* createAnchor(index: TextIndex, span: TextSpan): Task<TextAnchor | null> {
+  const ownSpan = toFoldedSpan(index, span);
+  if (ownSpan.start >= ownSpan.end) return null;
+  let anchor: TextAnchor | null = null;
+  for (const contextLength of CONTEXT_LENGTHS) {
+    anchor = readAnchor(index, ownSpan, contextLength);
+    if (anchor.exact.length > MAX_ANCHOR_TEXT_LENGTH) return null;
+    const pattern = yield* createPattern(anchor);
+    const rivals = yield* findRivals(index, pattern, ownSpan);
+    const duplicate = rivals
+      .sort((first, second) => second.score - first.score)
+      .find((rival) => rival.errorRate === 0 && !isSpanHidden(index, rival));
+    const intactSpans = findIntactSpans(index, pattern, MAX_OCCURRENCE_COUNT);
+    const occurrenceIndex = intactSpans.filter(
+      (intactSpan) => intactSpan.start < ownSpan.start && !isSpanHidden(index, intactSpan),
+    ).length;
+
+    anchor.rivalScore = getBestScore(rivals);
+    if (duplicate) anchor.duplicateScore = duplicate.score;
+    if (occurrenceIndex > 0) anchor.occurrenceIndex = occurrenceIndex;
+    const lead = pattern.prefix.length + pattern.suffix.length - anchor.rivalScore;
+    if (intactSpans.length <= 1 && lead >= MIN_LEAD) break;
+  }
+  return anchor;
+}
+
+/** Returns an anchor for `span` of `index.text`, or null if the span is blank or too long. */
+export function describeSpan(index: TextIndex, span: TextSpan): Promise<TextAnchor | null> {
+  return runInSlices(createAnchor(index, span));
+}

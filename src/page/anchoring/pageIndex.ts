@@ -1,0 +1,67 @@
+// Caches the index of this page. Nothing is observed or retained while the index is not in use.
+import { buildDomIndex, type DomIndex } from './domIndex';
+
+/** How long an index without subscribers is kept for the next capture or search. */
+const RELEASE_DELAY_MS = 10_000;
+
+const listeners = new Set<() => void>();
+let cachedIndex: Promise<DomIndex> | null = null;
+let observation: { observer: MutationObserver; controller: AbortController } | null = null;
+let releaseTimer: ReturnType<typeof setTimeout> | undefined;
+
+function releaseIfUnused(): void {
+  if (listeners.size > 0) return;
+  observation?.observer.disconnect();
+  observation?.controller.abort();
+  observation = null;
+  cachedIndex = null;
+}
+
+function invalidateIndex(): void {
+  cachedIndex = null;
+  releaseIfUnused();
+  for (const listener of listeners) listener();
+}
+
+function handleLoad({ target }: Event): void {
+  if ((target as HTMLIFrameElement).contentDocument) invalidateIndex();
+}
+
+function observeRoot(root: Node): void {
+  if (!observation) return;
+  observation.observer.observe(root, { childList: true, characterData: true, subtree: true });
+  // A frame that finishes loading causes no mutation in its parent.
+  root.addEventListener('load', handleLoad, {
+    capture: true,
+    signal: observation.controller.signal,
+  });
+}
+
+async function buildPageIndex(): Promise<DomIndex> {
+  observation ??= {
+    observer: new MutationObserver(invalidateIndex),
+    controller: new AbortController(),
+  };
+  observeRoot(document);
+  const index = await buildDomIndex(document.body ?? document);
+  index.innerRoots.forEach(observeRoot);
+  return index;
+}
+
+/** Returns the index of the page, which is rebuilt only after the page's text has changed. */
+export function getPageIndex(): Promise<DomIndex> {
+  if (observation?.observer.takeRecords().length) invalidateIndex();
+  clearTimeout(releaseTimer);
+  releaseTimer = setTimeout(releaseIfUnused, RELEASE_DELAY_MS);
+  cachedIndex ??= buildPageIndex();
+  return cachedIndex;
+}
+
+/** Calls `listener` when an index from `getPageIndex` becomes stale. Returns the unsubscriber. */
+export function subscribeToPageText(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => {
+    listeners.delete(listener);
+    releaseIfUnused();
+  };
+}
