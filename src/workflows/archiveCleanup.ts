@@ -1,4 +1,9 @@
 import type { AppServices } from '../services';
+import type { FileStore } from '../services/files';
+
+export async function deleteAllFiles(store: FileStore): Promise<void> {
+  for (const name of await store.listFileNames()) await store.deleteFile(name);
+}
 
 /**
  * Runs `deleteRows`, then deletes the archive files that only those rows referred to. A file that
@@ -25,13 +30,15 @@ export async function deleteUnreferencedFiles(
 }
 
 /**
- * Deletes the sources and saved copies of deleted captures, and files that a killed process left
- * without a row. Call it only at launch, when no Undo is pending and no file is being written.
+ * Deletes earlier exports, the sources and saved copies of deleted captures, and files that a
+ * killed process left without a row. Call it only at launch, when no Undo is pending and no file
+ * is being written.
  */
 export async function deleteOrphanedData(
-  services: Pick<AppServices, 'repository' | 'archive'>,
+  services: Pick<AppServices, 'repository' | 'archive' | 'exports'>,
 ): Promise<void> {
   const fileIds = await services.archive.listFileNames();
+  await deleteAllFiles(services.exports);
   await services.repository.deleteOrphans();
   await deleteUnreferencedFiles(services, fileIds);
 }

@@ -1,9 +1,5 @@
 import type { AppServices } from '../services';
-import type { FileStore } from '../services/files';
-
-async function deleteAllFiles(store: FileStore): Promise<void> {
-  for (const name of await store.listFileNames()) await store.deleteFile(name);
-}
+import { deleteAllFiles } from './archiveCleanup';
 
 /** Rows go first: if that write fails, every saved copy still has its file. */
 export async function deleteAllData(

@@ -1,20 +1,10 @@
 import type { AppServices } from '../services';
-import type { FileStore, ShareOptions } from '../services/files';
+import type { ShareOptions } from '../services/files';
+import { writeFile } from './writeFile';
 
 export interface TextExport extends ShareOptions {
   fileName: string;
   text: string;
-}
-
-export async function writeTextFile(store: FileStore, name: string, text: string): Promise<void> {
-  const writer = await store.createFile(name);
-  try {
-    await writer.append(new TextEncoder().encode(text));
-    await writer.commit();
-  } catch (error) {
-    await writer.abort();
-    throw error;
-  }
 }
 
 /** Writes `text` to a file and opens the share sheet. Returns false when that is not possible. */
@@ -24,7 +14,7 @@ export async function shareText(
 ): Promise<boolean> {
   try {
     if (!(await sharing.isAvailable())) return false;
-    await writeTextFile(exports, fileName, text);
+    await writeFile(exports, fileName, (writer) => writer.append(new TextEncoder().encode(text)));
     await sharing.shareFile(fileName, options);
     return true;
   } catch {

@@ -31,7 +31,7 @@ function FindControls({ connection, onClose }: FindControlsProps): ReactElement 
   useAnnouncement(status);
 
   return (
-    <View role="search" style={styles.bar}>
+    <View style={styles.bar}>
       <View style={styles.field}>
         <SearchField
           label="Find in page"

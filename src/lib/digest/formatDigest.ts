@@ -7,6 +7,7 @@ import {
   type Capture,
   type CaptureCounts,
 } from '../models/capture';
+import { parseLocalFileUrl } from '../urls';
 import type { DigestEntry, DigestOptions } from './entries';
 import {
   escapeHeading,
@@ -30,9 +31,16 @@ function formatQuote(quote: string): string {
   return QUOTE_PREFIX + quote.split(LINE_BREAK_PATTERN).join(`\n${QUOTE_PREFIX}`);
 }
 
+/** A local file has no link, so its name follows the title unless the two are the same. */
+function describeSource(capture: Capture): string {
+  const title = formatSourceTitle(capture);
+  const fileName = parseLocalFileUrl(capture.pageUrl)?.fileName;
+  return fileName && fileName !== capture.pageTitle ? `${title} (${fileName})` : title;
+}
+
 function formatSourceLine(capture: Capture, options: FormatOptions): string {
   const url = options.digestLinkToPassages ? createPassageLink(capture) : createSourceLink(capture);
-  const link = formatLink(formatSourceTitle(capture), url, options);
+  const link = formatLink(describeSource(capture), url, options);
   const typedLabel = capture.isTyped ? ' (typed)' : '';
   const doneLabel = capture.type === 'action' && capture.isDone ? ' (done)' : '';
   return `Source: ${link} — captured ${formatDate(capture.capturedAt)}${typedLabel}${doneLabel}`;
