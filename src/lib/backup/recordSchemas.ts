@@ -2,27 +2,20 @@ import * as v from 'valibot';
 
 import { pdfPageSchema, textAnchorSchema } from '../../protocol/anchor';
 import { citationMetadataSchema } from '../../protocol/citationMetadata';
-import {
-  MAX_QUOTE_LENGTH,
-  MAX_TEXT_FRAGMENT_LENGTH,
-  MAX_TITLE_LENGTH,
-} from '../../protocol/constants';
+import { MAX_QUOTE_LENGTH, MAX_TITLE_LENGTH } from '../../protocol/constants';
+import { selectionSnapshotSchema } from '../../protocol/requests';
 import { CAPTURE_TYPES, MAX_ANNOTATION_LENGTH } from '../models/capture';
 import type { RecordBatch } from '../models/recordBatch';
 import { MAX_PDF_BYTES } from '../models/savedCopy';
 import { DIGEST_GROUPINGS, SEARCH_ENGINES } from '../models/settings';
-import { MAX_WORKSPACE_NAME_LENGTH } from '../models/workspace';
 import { parseLocalFileUrl, parseWebUrl } from '../urls';
+import { workspaceNameSchema } from '../workspaceNames';
 
 /** Chromium's limit. Navigation events are not subject to the page protocol's shorter one. */
 const MAX_STORED_URL_LENGTH = 2 * 1024 * 1024;
 
 /** Lowercase only: a file id is a file name, and a file system can ignore case. */
 const ID_PATTERN = /^[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
-/** `URL` strips tabs and line breaks before parsing, so it does not reject them. */
-const CONTROL_CHARACTER_PATTERN = /\p{Cc}/u;
-/** The output of `encodeURIComponent`, and the commas between terms. */
-const TEXT_FRAGMENT_PATTERN = /^[\w%,.!~*'()-]+$/;
 const CITATION_KEY_PATTERN = /^[\w:-]{1,200}$/;
 
 /** Timestamps are compared as strings, so only the output of `toISOString` is accepted. */
@@ -30,29 +23,24 @@ function isTimestamp(text: string): boolean {
   return text.length === 24 && new Date(text).toJSON() === text;
 }
 
-export function isWebUrl(url: string): boolean {
-  return !CONTROL_CHARACTER_PATTERN.test(url) && parseWebUrl(url) !== null;
-}
-
-function isLocalFileUrl(url: string): boolean {
-  return parseLocalFileUrl(url) !== null && !CONTROL_CHARACTER_PATTERN.test(url);
-}
-
 const idSchema = v.pipe(v.string(), v.regex(ID_PATTERN));
 const timestampSchema = v.pipe(v.string(), v.check(isTimestamp));
 const titleSchema = v.pipe(v.string(), v.maxLength(MAX_TITLE_LENGTH));
-const nonBlankSchema = v.pipe(v.string(), v.regex(/\S/));
-const urlTextSchema = v.pipe(v.string(), v.maxLength(MAX_STORED_URL_LENGTH));
-const documentUrlSchema = v.pipe(
-  urlTextSchema,
-  v.check((url) => isLocalFileUrl(url) || isWebUrl(url)),
+
+export const documentUrlSchema = v.pipe(
+  v.string(),
+  v.maxLength(MAX_STORED_URL_LENGTH),
+  // `URL` accepts tabs and line breaks, which would start a new line in an export.
+  v.transform((url) => url.replace(/\p{Cc}/gu, encodeURIComponent)),
+  v.check((url) => parseWebUrl(url) !== null || parseLocalFileUrl(url) !== null),
 );
 
 const workspaceSchema = v.object({
   id: idSchema,
-  name: v.pipe(nonBlankSchema, v.maxLength(MAX_WORKSPACE_NAME_LENGTH)),
+  name: workspaceNameSchema,
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
+  renamedAt: v.nullable(timestampSchema),
   lastUrl: v.nullable(documentUrlSchema),
 });
 
@@ -85,15 +73,13 @@ const sourceSchema = v.object({
 const captureSchema = v.object({
   id: idSchema,
   workspaceId: idSchema,
-  quote: v.pipe(nonBlankSchema, v.maxLength(MAX_QUOTE_LENGTH)),
+  quote: v.pipe(v.string(), v.regex(/\S/), v.maxLength(MAX_QUOTE_LENGTH)),
   annotation: v.pipe(v.string(), v.maxLength(MAX_ANNOTATION_LENGTH)),
   type: v.picklist(CAPTURE_TYPES),
   pageTitle: titleSchema,
   pageUrl: documentUrlSchema,
   anchor: v.nullable(textAnchorSchema),
-  textFragment: v.nullable(
-    v.pipe(v.string(), v.maxLength(MAX_TEXT_FRAGMENT_LENGTH), v.regex(TEXT_FRAGMENT_PATTERN)),
-  ),
+  textFragment: selectionSnapshotSchema.entries.textFragment,
   pdfPage: v.nullable(pdfPageSchema),
   isTyped: v.boolean(),
   savedCopyId: v.nullable(idSchema),
@@ -124,6 +110,10 @@ const settingsSchema = v.object({
   updatedAt: v.nullable(timestampSchema),
 });
 
+/**
+ * Every record that the app can store must pass, or a backup could not be imported. Fields that a
+ * page supplies therefore use the page protocol's own schemas.
+ */
 export const recordBatchSchema = v.variant('kind', [
   v.object({ kind: v.literal('workspaces'), records: v.array(workspaceSchema) }),
   v.object({ kind: v.literal('savedCopies'), records: v.array(savedCopySchema) }),

@@ -8,7 +8,6 @@ import {
   MAX_PAGE_LABEL_LENGTH,
   MAX_QUOTE_LENGTH,
   MAX_TITLE_LENGTH,
-  MAX_URL_LENGTH,
 } from '../../../protocol/constants';
 import { truncateText } from '../../../protocol/truncateText';
 import {
@@ -17,8 +16,8 @@ import {
   type Capture,
   type CaptureType,
 } from '../../models/capture';
-import { getDomain } from '../../urls';
-import { isWebUrl } from '../recordSchemas';
+import { getDomain, parseLocalFileUrl } from '../../urls';
+import { documentUrlSchema } from '../recordSchemas';
 import {
   annotationSchema,
   type Annotation,
@@ -53,6 +52,11 @@ function getRenderedText(sourceText: string): string {
     .replace(/\u00ad/g, '')
     .replace(/[ \t\r\n\f]+/g, ' ')
     .trim();
+}
+
+function parsePageUrl(url: string | undefined): string | null {
+  const result = v.safeParse(documentUrlSchema, url);
+  return result.success && !parseLocalFileUrl(result.output) ? result.output : null;
 }
 
 /** The first tag that names a capture type decides it. */
@@ -98,9 +102,7 @@ export function convertAnnotation(json: unknown): ConvertedAnnotation {
   const quote = getRenderedText(quoteSelector?.exact ?? '');
   const note = text.replace(MENTION_PATTERN, '$1').trim();
   const title = getRenderedText([document.title].flat()[0] ?? '');
-  const pageUrl = [uri, target[0]?.source ?? ''].find(
-    (url) => url.length <= MAX_URL_LENGTH && isWebUrl(url),
-  );
+  const pageUrl = parsePageUrl(uri) ?? parsePageUrl(target[0]?.source);
 
   const description = {
     excerpt: truncateText(quote || note, MAX_EXCERPT_LENGTH),

@@ -1,0 +1,45 @@
+/** The longest stretch of work between two turns of the event loop. */
+const YIELD_INTERVAL_MS = 100;
+
+export interface TaskOptions {
+  /** Receives values from 0 to 1, in steps of at least 0.01. */
+  onProgress?(progress: number): void;
+  /** Aborting makes the task undo its changes and reject. */
+  signal?: AbortSignal;
+}
+
+export interface ProgressTracker {
+  addTotal(amount: number): void;
+  /** Counts `amount` as completed. Rejects once the task's signal has been aborted. */
+  advance(amount: number): Promise<void>;
+}
+
+/**
+ * File access on a device is synchronous behind its promises, so `advance` yields through a timer
+ * to let the screen draw and receive touches.
+ */
+export function createProgressTracker({ onProgress, signal }: TaskOptions): ProgressTracker {
+  let totalAmount = 0;
+  let completedAmount = 0;
+  let reportedPercent = 0;
+  let lastYieldTime = performance.now();
+
+  return {
+    addTotal(amount) {
+      totalAmount += amount;
+    },
+    async advance(amount) {
+      completedAmount += amount;
+      const percent = totalAmount > 0 ? Math.round((100 * completedAmount) / totalAmount) : 0;
+      if (percent > reportedPercent) {
+        reportedPercent = percent;
+        onProgress?.(Math.min(1, percent / 100));
+      }
+      if (performance.now() - lastYieldTime >= YIELD_INTERVAL_MS) {
+        await new Promise((resolve) => setTimeout(resolve, 0));
+        lastYieldTime = performance.now();
+      }
+      if (signal?.aborted) throw new Error('Task aborted');
+    },
+  };
+}
