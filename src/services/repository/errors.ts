@@ -12,3 +12,8 @@ export class NewerDatabaseError extends StorageError {
 export class DuplicateNameError extends Error {
   override name = 'DuplicateNameError';
 }
+
+/** A record breaks a rule of the data model, such as a reference to a missing workspace. */
+export class InvalidRecordError extends StorageError {
+  override name = 'InvalidRecordError';
+}

@@ -5,9 +5,18 @@ import type { TrailRepository } from './trail';
 import type { TransferRepository } from './transfer';
 import type { WorkspaceRepository } from './workspaces';
 
+export const DATA_TOPICS = [
+  'workspaces',
+  'captures',
+  'drafts',
+  'trail',
+  'sources',
+  'savedCopies',
+  'settings',
+] as const;
+
 /** A group of queries whose results a write can change. `workspaces` includes their counts. */
-export type DataTopic =
-  'workspaces' | 'captures' | 'drafts' | 'trail' | 'sources' | 'savedCopies' | 'settings';
+export type DataTopic = (typeof DATA_TOPICS)[number];
 
 /** All stored records. Each write is atomic, and rejects with `StorageError` when it fails. */
 export interface Repository
@@ -23,6 +32,9 @@ export interface Repository
   setSettings(changes: Partial<Settings>): Promise<void>;
   /** Deletes every row, resets the settings and leaves no deleted text in the database files. */
   deleteAll(): Promise<void>;
-  /** Calls `listener` after each committed write, before it resolves. Returns the unsubscriber. */
+  /**
+   * Calls `listener` after each committed write that changed a topic, before the write resolves.
+   * Returns the unsubscriber.
+   */
   subscribe(listener: (topics: DataTopic[]) => void): () => void;
 }
