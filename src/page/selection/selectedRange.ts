@@ -1,6 +1,6 @@
 interface ComposedSelection {
   /** Absent before Safari 17 and Chromium 137. */
-  getComposedRanges?(...parameters: (GetComposedRangesOptions | ShadowRoot)[]): StaticRange[];
+  getComposedRanges?(...parameters: unknown[]): StaticRange[];
 }
 
 function getComposedRange(
