@@ -10,7 +10,16 @@ async function buildReaderScript(): Promise<void> {
   await writeGeneratedModule('readerScript', { READER_SCRIPT: script });
 }
 
-/** Builds the scripts that are injected at capture time. */
+async function buildCopyViewer(): Promise<void> {
+  await writeGeneratedModule('copyViewer', {
+    COPY_VIEWER_SCRIPT: await bundlePageScript('src/page/reader/viewer/main.ts'),
+    COPY_VIEWER_STYLE: await bundlePageScript('src/page/reader/viewer/viewer.css', {
+      loader: { '.ttf': 'dataurl' },
+    }),
+  });
+}
+
+/** Builds the scripts that are injected at capture time, and the viewer of saved copies. */
 export async function buildSourceScripts(): Promise<void> {
-  await Promise.all([buildMetadataScript(), buildReaderScript()]);
+  await Promise.all([buildMetadataScript(), buildReaderScript(), buildCopyViewer()]);
 }

@@ -2,5 +2,5 @@ import { router } from 'expo-router';
 
 /** Opens a saved copy, at the passage of `captureId` when one is given. */
 export function openSavedCopy(savedCopyId: string, captureId?: string): void {
-  router.push(`/saved-copies/${savedCopyId}${captureId ? `?captureId=${captureId}` : ''}`);
+  router.navigate(`/saved-copies/${savedCopyId}${captureId ? `?captureId=${captureId}` : ''}`);
 }

@@ -52,7 +52,7 @@ export function CaptureSourceCard({ capture }: { capture: Capture }): ReactEleme
           icon="edit-3"
           title="Edit citation"
           trailing={<Icon name="chevron-right" size="row" color="supporting" />}
-          onPress={() => router.push(`/sources/${source.id}`)}
+          onPress={() => router.navigate(`/sources/${source.id}`)}
         />
       )}
     </RowGroup>

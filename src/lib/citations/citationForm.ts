@@ -84,3 +84,18 @@ export const citationFormSchema = v.object({
 export function createFormValues(metadata: CitationMetadata): CitationFormValues {
   return { ...metadata, authors: metadata.authors.map(formatAuthorLine).join('\n') };
 }
+
+/** Returns the parsed value of each field that differs from `initialValues` and is valid. */
+export function getCorrections(
+  initialValues: CitationFormValues,
+  values: CitationFormValues,
+): Partial<CitationMetadata> {
+  const fields = Object.keys(initialValues) as CitationField[];
+  const entries = fields
+    .filter((field) => values[field] !== initialValues[field])
+    .flatMap((field) => {
+      const result = v.safeParse(citationFormSchema.entries[field], values[field]);
+      return result.success ? [[field, result.output]] : [];
+    });
+  return Object.fromEntries(entries);
+}

@@ -11,20 +11,20 @@ import { takeSnapshot } from './takeSnapshot';
 const MAX_ELEMENT_COUNT = 250_000;
 
 /** Holds a quote from a form field, or one that the page removed before the copy was made. */
-function renderAbsentPassage({ exact }: TextAnchor, output: Document): Element {
+function renderAbsentPassage({ exact, visibleText }: TextAnchor, output: Document): Element {
   const section = output.createElement('section');
   const note = output.createElement('small');
   const quotation = output.createElement('blockquote');
   note.textContent = 'Selected on the page, but not part of its text when this copy was saved:';
-  quotation.textContent = exact;
+  quotation.textContent = visibleText ?? exact;
   section.append(output.createElement('hr'), note, quotation);
   return section;
 }
 
 /** Returns the page's main content and `passages`, in page order, as sanitised HTML. */
-export function extractCopy({
+export async function extractCopy({
   passages,
-}: PageRequestParams['extractCopy']): PageResult<'extractCopy'> {
+}: PageRequestParams['extractCopy']): Promise<PageResult<'extractCopy'>> {
   const elementCount = document.getElementsByTagName('*').length;
   if (elementCount > MAX_ELEMENT_COUNT) {
     throw new Error(`The page has ${elementCount} elements; the limit is ${MAX_ELEMENT_COUNT}`);
@@ -32,7 +32,7 @@ export function extractCopy({
 
   const snapshot = takeSnapshot();
   keepArticle(snapshot);
-  const absentAnchors = keepPassages(
+  const absentAnchors = await keepPassages(
     snapshot.leaves,
     passages.map(({ anchor }) => anchor),
   );

@@ -1,5 +1,7 @@
-import { compactAnchor, compactText, requiresContext } from '../../lib/savedCopies/passageText';
+import { requiresContext } from '../../lib/savedCopies/passageText';
 import type { TextAnchor } from '../../protocol/anchor';
+import { locateAnchors } from '../anchoring/locateAnchors';
+import { createTextIndex, findLowerBound, type TextSpan } from '../anchoring/textIndex';
 import {
   hasVisibleText,
   keepNode,
@@ -8,27 +10,12 @@ import {
   type SnapshotNode,
 } from './snapshot';
 
-interface LeafSpan {
-  leaf: SnapshotLeaf;
-  start: number;
-  end: number;
+/** Anchors include neither image descriptions nor ruby readings. */
+function isAnchoredText({ kind, parent }: SnapshotLeaf): boolean {
+  return kind !== 'image' && parent?.tagName !== 'rt';
 }
 
-/** Returns the offset of the quote in `text`, preferring the occurrence with its context, or -1. */
-function findQuoteOffset(text: string, { exact, prefix, suffix }: TextAnchor): number {
-  for (const [before, after] of [
-    [prefix, suffix],
-    [prefix, ''],
-    ['', suffix],
-    ['', ''],
-  ]) {
-    const offset = text.indexOf(before + exact + after);
-    if (offset >= 0) return offset + before.length;
-  }
-  return -1;
-}
-
-/** Returns the largest part of the page around `leaf` of which nothing is kept: a whole sidebar. */
+/** Returns the largest part of the page around `leaf` of which nothing is kept, such as a sidebar. */
 function findOmittedRegion(leaf: SnapshotLeaf): SnapshotNode {
   let region: SnapshotNode = leaf;
   while (region.parent && !region.parent.isKept) region = region.parent;
@@ -36,31 +23,34 @@ function findOmittedRegion(leaf: SnapshotLeaf): SnapshotNode {
 }
 
 /** Marks each passage and its surroundings as kept. Returns the anchors that are not on screen. */
-export function keepPassages(leaves: SnapshotLeaf[], anchors: TextAnchor[]): TextAnchor[] {
+export async function keepPassages(
+  allLeaves: SnapshotLeaf[],
+  anchors: TextAnchor[],
+): Promise<TextAnchor[]> {
+  const leaves = allLeaves.filter(isAnchoredText);
   let text = '';
-  const spans = leaves.map((leaf): LeafSpan => {
-    const start = text.length;
-    if (leaf.kind !== 'image') text += compactText(leaf.text);
-    return { leaf, start, end: text.length };
+  const leafEnds = leaves.map((leaf) => (text += leaf.text).length);
+
+  function listVisibleLeaves({ start, end }: TextSpan): SnapshotLeaf[] {
+    const firstIndex = findLowerBound(leafEnds, start + 1);
+    return leaves.slice(firstIndex, findLowerBound(leafEnds, end) + 1).filter(hasVisibleText);
+  }
+
+  function keepPassage(anchor: TextAnchor, span: TextSpan): void {
+    listVisibleLeaves(span).forEach((leaf) => keepSubtree(findOmittedRegion(leaf)));
+    if (!requiresContext(anchor)) return;
+    const context = {
+      start: span.start - anchor.prefix.length,
+      end: span.end + anchor.suffix.length,
+    };
+    listVisibleLeaves(context).forEach(keepNode);
+  }
+
+  const isHidden = (span: TextSpan): boolean => listVisibleLeaves(span).length === 0;
+  const matches = await locateAnchors({ ...(await createTextIndex(text)), isHidden }, anchors);
+  return anchors.filter((anchor, index) => {
+    const match = matches[index];
+    if (match) keepPassage(anchor, match);
+    return !match || match.isChanged || isHidden(match);
   });
-
-  function listLeaves(start: number, end: number): SnapshotLeaf[] {
-    return spans
-      .filter((span) => span.end > start && span.start < end && hasVisibleText(span.leaf))
-      .map(({ leaf }) => leaf);
-  }
-
-  function keepPassage(anchor: TextAnchor): boolean {
-    const start = findQuoteOffset(text, anchor);
-    if (start < 0) return false;
-    const end = start + anchor.exact.length;
-    const quotedLeaves = listLeaves(start, end);
-    quotedLeaves.forEach((leaf) => keepSubtree(findOmittedRegion(leaf)));
-    if (requiresContext(anchor)) {
-      listLeaves(start - anchor.prefix.length, end + anchor.suffix.length).forEach(keepNode);
-    }
-    return quotedLeaves.length > 0;
-  }
-
-  return anchors.filter((anchor) => !keepPassage(compactAnchor(anchor)));
 }

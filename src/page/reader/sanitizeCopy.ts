@@ -39,6 +39,6 @@ export function sanitizeElement(element: Element): void {
   DOMPurify.sanitize(element, { ...CONFIG, IN_PLACE: true });
 }
 
-export function sanitizeHtml(html: string): DocumentFragment {
+export function sanitizeHtml(html: string): DocumentFragment | null {
   return DOMPurify.sanitize(html, { ...CONFIG, RETURN_DOM_FRAGMENT: true });
 }

@@ -71,6 +71,11 @@ export function takeSnapshot(): Snapshot {
     leaves.push(leaf);
   }
 
+  /** Keeps the words of adjacent blocks apart in `leaves`. It is not part of the tree. */
+  function addWordBreak(source: Element): void {
+    leaves.push({ kind: 'hidden', text: '\n', source, parent: null, isKept: false });
+  }
+
   function readText(
     parent: SnapshotElement,
     source: Element,
@@ -129,7 +134,10 @@ export function takeSnapshot(): Snapshot {
     } else {
       const isBlock = !/^(?:inline|contents|ruby)/.test(style.display) && !isDropCap(source, style);
       const element = createElement(parent, source, getTagName(source, style, isBlock), isBlock);
+      const separatesWords = isBlock || localName === 'br';
+      if (separatesWords) addWordBreak(source);
       readChildren(element, source, style);
+      if (separatesWords) addWordBreak(source);
     }
   }
 

@@ -4,6 +4,7 @@ import { removeFragment } from '../../lib/urls';
 import { MAX_COPY_HTML_LENGTH } from '../../protocol/constants';
 import type { AppServices } from '../../services';
 import type { FileStore, FileWriter } from '../../services/files';
+import { writeFile } from '../writeFile';
 
 /** UTF-8 needs at most three bytes for one UTF-16 code unit. */
 const MAX_COPY_HTML_BYTES = 3 * MAX_COPY_HTML_LENGTH;
@@ -23,14 +24,7 @@ export async function storeCopy(
   { format, byteCount, writeBytes }: CopyContent,
 ): Promise<SavedCopy> {
   const fileId = createId();
-  const writer = await archive.createFile(fileId);
-  try {
-    await writeBytes(writer);
-    await writer.commit();
-  } catch (error) {
-    await writer.abort();
-    throw error;
-  }
+  await writeFile(archive, fileId, writeBytes);
 
   const { workspaceId, pageUrl, pageTitle: title } = capture;
   const copy = { workspaceId, url: removeFragment(pageUrl), title, format, fileId, byteCount };

@@ -41,7 +41,11 @@ export async function saveHtmlCopy(
   );
   if (copyWithPassage) return services.repository.linkSavedCopy(copyWithPassage.id, [capture.id]);
 
-  const bytes = new TextEncoder().encode(await extractHtml(connection, anchor));
+  const newHtml = await extractHtml(connection, anchor);
+  const identicalCopy = await findCopy(services, capture, (html) => html === newHtml);
+  if (identicalCopy) return services.repository.linkSavedCopy(identicalCopy.id, [capture.id]);
+
+  const bytes = new TextEncoder().encode(newHtml);
   await storeCopy(services, capture, {
     format: 'html',
     byteCount: bytes.length,

@@ -1,0 +1,27 @@
+// Runs in the app's own document that displays a saved HTML copy.
+import {
+  APPEARANCE_EVENT_NAME,
+  COPY_DATA_ELEMENT_ID,
+  type CopyAppearance,
+  type CopyViewerData,
+} from '../../../protocol/copyViewer';
+import { startHtmlDocument } from '../../startHtmlDocument';
+import { sanitizeHtml } from '../sanitizeCopy';
+import { applyAppearance } from './appearance';
+import { handleLinkClick } from './links';
+
+async function showCopy({ html, title, appearance }: CopyViewerData): Promise<void> {
+  document.title = title;
+  applyAppearance(appearance);
+  addEventListener(APPEARANCE_EVENT_NAME, (event) =>
+    applyAppearance((event as CustomEvent<CopyAppearance>).detail),
+  );
+  addEventListener('click', handleLinkClick);
+
+  // A font that loaded later would reflow the text and move a revealed passage.
+  await Promise.allSettled([...document.fonts].map((font) => font.load()));
+  document.body.replaceChildren(sanitizeHtml(html) ?? '');
+  startHtmlDocument();
+}
+
+void showCopy(JSON.parse(document.getElementById(COPY_DATA_ELEMENT_ID)!.textContent));
