@@ -48,6 +48,8 @@ module.exports = defineConfig([
   {
     rules: {
       'import/no-restricted-paths': ['error', { zones: importZones }],
+      // fast-check and dayjs document their default exports, which also have named twins.
+      'import/no-named-as-default-member': 'off',
       'import/order': [
         'error',
         {

@@ -1,5 +1,5 @@
 import { useNavigation } from 'expo-router';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import type { Control } from 'react-hook-form';
 
 import type { CaptureFormValues } from '../../lib/captureForm';
@@ -26,10 +26,10 @@ export function useCaptureSheet({ draft, document }: CaptureSheetContent): Captu
   const navigation = useNavigation();
   const autosave = useAutosave();
   const isClosing = useRef(false);
-  const form = useCaptureForm(draft, (values) => autosave.schedule(() => storeDraft(values)));
+  const [saveError, setSaveError] = useState<string>();
 
   function showSaveError(): void {
-    form.setError('root', { message: SAVE_FAILED_MESSAGE });
+    setSaveError(SAVE_FAILED_MESSAGE);
   }
 
   function storeDraft(values: CaptureFormValues): void {
@@ -62,9 +62,11 @@ export function useCaptureSheet({ draft, document }: CaptureSheetContent): Captu
     if (document) void collectEvidence(services, document, capture);
   }
 
+  const form = useCaptureForm(draft, (values) => autosave.schedule(() => storeDraft(values)));
+
   return {
     control: form.control,
-    saveError: form.formState.errors.root?.message,
+    saveError,
     saveCapture: () => void form.handleSubmit(addCapture)(),
     discardCapture() {
       closeSheet();
