@@ -1,0 +1,40 @@
+import { toASCII } from 'punycode/';
+
+import { decodePathSegment, parseWebUrl, removeFragment } from '../urls';
+
+/** Expo's `URL` leaves an international host in Unicode, whereas web views report Punycode. */
+function getAsciiOrigin({ protocol, hostname, port }: URL): string {
+  return `${protocol}//${toASCII(hostname.toLowerCase())}:${port}`;
+}
+
+/** The platform, the page and the app each percent-encode a different set of characters. */
+function getDocumentKey(url: string): string {
+  const parsedUrl = parseWebUrl(url);
+  if (!parsedUrl) return removeFragment(url);
+  return getAsciiOrigin(parsedUrl) + decodePathSegment(parsedUrl.pathname + parsedUrl.search);
+}
+
+/** True when the URLs differ at most in their fragment and their encoding. */
+export function isSameDocumentUrl(first?: string | null, second?: string | null): boolean {
+  if (!first || !second) return false;
+  return first === second || getDocumentKey(first) === getDocumentKey(second);
+}
+
+/** False unless both are http(s) URLs. */
+export function isSameOrigin(first: string | null, second: string | null): boolean {
+  const firstUrl = parseWebUrl(first ?? '');
+  const secondUrl = parseWebUrl(second ?? '');
+  return !!firstUrl && !!secondUrl && getAsciiOrigin(firstUrl) === getAsciiOrigin(secondUrl);
+}
+
+/** True when a link to `targetUrl` scrolls the document at `currentUrl` instead of loading. */
+export function isFragmentJump(currentUrl: string | null, targetUrl: string): boolean {
+  return targetUrl.includes('#') && isSameDocumentUrl(currentUrl, targetUrl);
+}
+
+/** Like `isSameDocumentUrl`, but the fragments must be equal too. */
+export function isSameUrl(first: string | null, second: string): boolean {
+  return (
+    isSameDocumentUrl(first, second) && parseWebUrl(first ?? '')?.hash === parseWebUrl(second)?.hash
+  );
+}

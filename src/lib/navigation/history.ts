@@ -1,0 +1,91 @@
+// The web view keeps its own history and tells only whether it can go back or forward. PDFs and the
+// start screen are not part of it, so this list records where they lie between its pages. While
+// such an entry is current, the web view stays at the nearest earlier page.
+import { isSameDocumentUrl } from './compareUrls';
+
+const MAX_ENTRY_COUNT = 200;
+
+export interface HistoryEntry {
+  kind: 'page' | 'pdf' | 'start';
+  url: string;
+}
+
+export interface BrowserHistory {
+  /** A `replaceState` looks like a `pushState`, so some pages here are not in the web view's list. */
+  entries: HistoryEntry[];
+  /** -1 until the first entry is added. */
+  index: number;
+}
+
+/** Back or forward. */
+export type HistoryStep = -1 | 1;
+
+export const EMPTY_HISTORY: BrowserHistory = { entries: [], index: -1 };
+
+export function getCurrentEntry({ entries, index }: BrowserHistory): HistoryEntry | undefined {
+  return entries[index];
+}
+
+/** Adds `entry` after the current one and drops the forward entries. A reload adds nothing. */
+export function pushEntry(history: BrowserHistory, entry: HistoryEntry): BrowserHistory {
+  const currentEntry = getCurrentEntry(history);
+  const isReload =
+    entry.kind === 'page'
+      ? currentEntry?.kind === 'page' && currentEntry.url === entry.url
+      : isSameDocumentUrl(currentEntry?.url, entry.url);
+  if (isReload) return history;
+  const entries = [...history.entries.slice(0, history.index + 1), entry].slice(-MAX_ENTRY_COUNT);
+  return { entries, index: entries.length - 1 };
+}
+
+function findNearestIndex(
+  { entries, index }: BrowserHistory,
+  step: HistoryStep,
+  isMatch: (entry: HistoryEntry) => boolean,
+): number | null {
+  const candidates = step === 1 ? entries.slice(index + 1) : entries.slice(0, index).reverse();
+  const distance = candidates.findIndex(isMatch) + 1;
+  return distance === 0 ? null : index + step * distance;
+}
+
+/** Returns the URL of the nearest page before the current entry. */
+export function findEarlierPageUrl(history: BrowserHistory): string | null {
+  return history.entries.slice(0, history.index).findLast(isPage)?.url ?? null;
+}
+
+function isPage(entry: HistoryEntry): boolean {
+  return entry.kind === 'page';
+}
+
+/**
+ * Returns the index that Back or Forward leads to, `webView` when the step lies within the web
+ * view's own history, or null when there is nowhere to go.
+ */
+export function findTraversalTarget(
+  history: BrowserHistory,
+  step: HistoryStep,
+  canWebViewTraverse: boolean,
+): number | 'webView' | null {
+  const adjacentIndex = history.index + step;
+  if (getCurrentEntry(history)?.kind !== 'page') {
+    return history.entries[adjacentIndex] ? adjacentIndex : null;
+  }
+  const nonPageIndex = findNearestIndex(history, step, (entry) => !isPage(entry));
+  return canWebViewTraverse && nonPageIndex !== adjacentIndex ? 'webView' : nonPageIndex;
+}
+
+/**
+ * Follows the web view to the listed page at `url`, trying each direction in `steps`, and stops
+ * early at a PDF or start screen that the web view skipped. Returns null when `url` is not listed.
+ */
+export function followTraversal(
+  history: BrowserHistory,
+  url: string,
+  steps: HistoryStep[],
+): BrowserHistory | null {
+  const isTarget = (entry: HistoryEntry): boolean => isPage(entry) && entry.url === url;
+  const step = steps.find((candidate) => findNearestIndex(history, candidate, isTarget) !== null);
+  if (!step) return null;
+  const index = findNearestIndex(history, step, (entry) => isTarget(entry) || !isPage(entry));
+  return index === null ? null : { ...history, index };
+}

@@ -1,0 +1,127 @@
+// Reactions to the web view. The caller publishes the session's state afterwards.
+import type { Visit } from '../../../services/repository/trail';
+import { UNSUPPORTED_LINK_MESSAGE } from '../../messages';
+import { isFragmentJump, isSameDocumentUrl } from '../../navigation/compareUrls';
+import type { NavigationRequest } from '../../navigation/events';
+import {
+  followTraversal,
+  getCurrentEntry,
+  pushEntry,
+  type HistoryStep,
+} from '../../navigation/history';
+import type { LoadFailure, PageTransition } from '../../navigation/pageState';
+import { isLikelyPdfUrl } from '../../navigation/pdfUrls';
+import { hasAllowedScheme } from '../../navigation/schemes';
+import { parseWebUrl } from '../../urls';
+import { showCurrentEntry, showPdf } from './commands';
+import { createNavigation, setOverlay, type BrowserSession } from './session';
+
+/** Allows for a redirect to a sign-in host and another to a file host, and ends a redirect loop. */
+const MAX_PDF_ATTEMPT_COUNT = 3;
+
+/** True while the web view is carrying out a request of the user's. */
+function isAwaitingWebView({ navigation: { request } }: BrowserSession): boolean {
+  return request !== null && request.kind !== 'lookup';
+}
+
+/** A page that is covered, or about to be replaced, cannot change what is on screen. */
+function isPageInactive(session: BrowserSession): boolean {
+  return !isAwaitingWebView(session) && !!(session.overlay ?? session.navigation.request);
+}
+
+function reportUnsupportedLink(session: BrowserSession): void {
+  if (session.takeToastToken()) session.showToast(UNSUPPORTED_LINK_MESSAGE, { kind: 'info' });
+}
+
+/** Starts a navigation for something the page did by itself, so that no capture carries over. */
+function adoptPageNavigation(session: BrowserSession): void {
+  if (!isAwaitingWebView(session)) session.navigation = createNavigation();
+}
+
+/** Returns whether the web view may carry out `request`. A likely PDF opens in the viewer instead. */
+export function decideNavigation(session: BrowserSession, request: NavigationRequest): boolean {
+  const { url, isTopFrame, requiresWebView } = request;
+  const isAllowed = hasAllowedScheme(request);
+  if (!isTopFrame) return isAllowed;
+  if (isPageInactive(session)) return isAllowed && requiresWebView === true;
+  if (!isAllowed) {
+    reportUnsupportedLink(session);
+    return false;
+  }
+  if (requiresWebView || !isLikelyPdfUrl(url)) return true;
+  if (isFragmentJump(session.pageView.getState().url, url)) return true;
+  adoptPageNavigation(session);
+  if (session.navigation.pdfAttemptCount >= MAX_PDF_ATTEMPT_COUNT) return true;
+  showPdf(session, url, 'url');
+  return false;
+}
+
+/** Returns the directions in which the latest commit may have moved through the history. */
+function listPossibleSteps({ navigation: { request }, pageView }: BrowserSession): HistoryStep[] {
+  if (request) return request.kind === 'traversal' ? [request.step] : [];
+  // A new page clears the forward list, so this is an edge swipe or the page's `history.go()`.
+  return pageView.getState().canGoForward ? [-1, 1] : [];
+}
+
+function updateHistory(session: BrowserSession, url: string): void {
+  const { history } = session;
+  const currentEntry = getCurrentEntry(history);
+  if (currentEntry?.kind === 'page' && currentEntry.url === url) return;
+  session.history =
+    followTraversal(history, url, listPossibleSteps(session)) ??
+    pushEntry(history, { kind: 'page', url });
+}
+
+function handleCommit(session: BrowserSession, url: string, isLoad: boolean): void {
+  const { overlay, navigation, pageView } = session;
+  const { request } = navigation;
+  if (!hasAllowedScheme({ url, isTopFrame: true })) {
+    // Android proceeds without an answer after 250 ms, and cannot tell a `blob:` page from a frame.
+    reportUnsupportedLink(session);
+    return pageView.traverseHistory(-1);
+  }
+  if (pageView.getState().failure) {
+    // Android's own error page takes a history entry.
+    if (overlay?.kind === 'error') updateHistory(session, url);
+    return;
+  }
+  const isFromOutgoingPage =
+    request?.kind === 'load' && !isLoad && !isSameDocumentUrl(url, request.url);
+  if (isPageInactive(session) || (isFromOutgoingPage && overlay)) return;
+  updateHistory(session, url);
+  if (isFromOutgoingPage) return;
+
+  if (request) session.navigation = { ...navigation, request: null, revealPhase: 'awaitingScript' };
+  else if (isLoad || navigation.revealPhase === 'done') session.navigation = createNavigation();
+  if (getCurrentEntry(session.history)?.kind === 'page') setOverlay(session, null);
+  else showCurrentEntry(session);
+}
+
+function handleFailure(session: BrowserSession, { url, reason }: LoadFailure): void {
+  if (isPageInactive(session) || !parseWebUrl(url)) return;
+  adoptPageNavigation(session);
+  session.navigation.request = null;
+  setOverlay(session, { kind: 'error', url, reason });
+}
+
+function handleSettle(session: BrowserSession, visit: Visit, isNewVisit: boolean): void {
+  if (session.overlay) return;
+  if (!isNewVisit) return session.visits.updateVisit(visit);
+  session.navigation.isVisitRecorded = true;
+  session.visits.recordVisit(visit);
+}
+
+export function handleTransition(session: BrowserSession, transition: PageTransition): void {
+  const { url } = transition;
+  if (transition.kind === 'commit') return handleCommit(session, url, transition.isLoad);
+  if (transition.kind === 'failure') return handleFailure(session, transition);
+  if (!parseWebUrl(url)) return;
+
+  if (transition.kind === 'settle') {
+    return handleSettle(session, { url, title: transition.title }, transition.isVisit);
+  }
+  if (isPageInactive(session)) return;
+  if (transition.kind === 'possiblePdf') return showPdf(session, url, 'inline');
+  adoptPageNavigation(session);
+  showPdf(session, url, 'download');
+}
