@@ -1,4 +1,4 @@
 // The script that is injected into every web page.
-import { startHtmlDocument } from './startHtmlDocument';
+import { startSelectionRuntime } from './startSelectionRuntime';
 
-startHtmlDocument();
+startSelectionRuntime();

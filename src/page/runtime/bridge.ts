@@ -1,6 +1,7 @@
 import type { PAGE_API_NAME } from '../../protocol/constants';
 import type { PageMessage } from '../../protocol/messages';
 import type { PageApi } from '../../protocol/requests';
+import type { SelectedQuote } from '../selection/selectionTracker';
 
 /** What a later injection into the same document can reach. */
 export interface PageRuntime extends PageApi {
@@ -8,6 +9,9 @@ export interface PageRuntime extends PageApi {
   announceDocument(): void;
   /** True once the document has shown another route, even if it has since returned. */
   hasRouteChanged(): boolean;
+  /** Lets the passage script read the selection that the page script tracks. Absent in a PDF. */
+  readSelection?(): SelectedQuote | null;
+  hasPassageHandlers?: boolean;
 }
 
 declare global {

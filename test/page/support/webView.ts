@@ -16,6 +16,7 @@ import type { BrowserDriver, Point } from './browserDriver';
 import type { Site } from './site';
 
 export const PAGE_SCRIPT_ENTRY = 'src/page/main.ts';
+const PASSAGE_SCRIPT_ENTRY = 'src/page/passageMain.ts';
 
 /** Stands in for the native bridge. Inline it where a page's own scripts post at once. */
 export const BRIDGE_RECORDER_SCRIPT = `window.ReactNativeWebView ??= (() => {
@@ -67,9 +68,10 @@ export class TestWebView {
     return this.driver.navigate(url);
   }
 
-  /** Installs the bridge recorder, then the bundle built from `entryPoint`. */
+  /** Installs the bridge recorder, then the bundle. The passage script follows the page script. */
   async injectBundle(entryPoint = PAGE_SCRIPT_ENTRY) {
     await this.injectScript(BRIDGE_RECORDER_SCRIPT + (await getBundle(entryPoint)));
+    if (entryPoint === PAGE_SCRIPT_ENTRY) await this.injectBundle(PASSAGE_SCRIPT_ENTRY);
   }
 
   async injectScript(script: string) {
