@@ -2,8 +2,11 @@ import * as v from 'valibot';
 
 import { pdfPageSchema, textAnchorSchema } from '../../protocol/anchor';
 import { citationMetadataSchema } from '../../protocol/citationMetadata';
-import { MAX_QUOTE_LENGTH, MAX_TITLE_LENGTH } from '../../protocol/constants';
-import { selectionSnapshotSchema } from '../../protocol/requests';
+import {
+  MAX_QUOTE_LENGTH,
+  MAX_TEXT_FRAGMENT_LENGTH,
+  MAX_TITLE_LENGTH,
+} from '../../protocol/constants';
 import { CAPTURE_TYPES, MAX_ANNOTATION_LENGTH } from '../models/capture';
 import type { RecordBatch } from '../models/recordBatch';
 import { MAX_PDF_BYTES } from '../models/savedCopy';
@@ -33,6 +36,14 @@ export const documentUrlSchema = v.pipe(
   // `URL` accepts tabs and line breaks, which would start a new line in an export.
   v.transform((url) => url.replace(/\p{Cc}/gu, encodeURIComponent)),
   v.check((url) => parseWebUrl(url) !== null || parseLocalFileUrl(url) !== null),
+);
+
+/** A page supplies this value, so one that is not percent-encoded is dropped instead of refused. */
+const textFragmentSchema = v.fallback(
+  v.nullable(
+    v.pipe(v.string(), v.maxLength(MAX_TEXT_FRAGMENT_LENGTH), v.regex(/^[\w%,.!~*'()-]+$/)),
+  ),
+  null,
 );
 
 const workspaceSchema = v.object({
@@ -79,7 +90,7 @@ const captureSchema = v.object({
   pageTitle: titleSchema,
   pageUrl: documentUrlSchema,
   anchor: v.nullable(textAnchorSchema),
-  textFragment: selectionSnapshotSchema.entries.textFragment,
+  textFragment: textFragmentSchema,
   pdfPage: v.nullable(pdfPageSchema),
   isTyped: v.boolean(),
   savedCopyId: v.nullable(idSchema),
@@ -110,10 +121,7 @@ const settingsSchema = v.object({
   updatedAt: v.nullable(timestampSchema),
 });
 
-/**
- * Every record that the app can store must pass, or a backup could not be imported. Fields that a
- * page supplies therefore use the page protocol's own schemas.
- */
+/** Every record that the app can store must pass, or its backup could not be imported. */
 export const recordBatchSchema = v.variant('kind', [
   v.object({ kind: v.literal('workspaces'), records: v.array(workspaceSchema) }),
   v.object({ kind: v.literal('savedCopies'), records: v.array(savedCopySchema) }),
