@@ -16,10 +16,12 @@ import { createWorkspaceRepository } from './workspaces';
 const PAGE_CACHE_KIBIBYTES = 32 * 1024;
 
 // None of these writes to the file. The journal mode stays at its default, DELETE: unlike a
-// write-ahead log, that journal keeps no deleted text after a commit.
+// write-ahead log, that journal keeps no deleted text after a commit. In that mode, only
+// `synchronous = EXTRA` makes a commit survive a power loss.
 const CONNECTION_PRAGMAS = `
   PRAGMA foreign_keys = ON;
   PRAGMA secure_delete = ON;
+  PRAGMA synchronous = EXTRA;
   PRAGMA cache_size = -${PAGE_CACHE_KIBIBYTES};`;
 
 async function deleteAll({ runQuery, runWrite }: Database): Promise<void> {

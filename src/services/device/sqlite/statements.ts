@@ -30,10 +30,12 @@ export async function upsertRows<Row extends { id: string }>(
   const assignments = columns
     .filter((column) => column !== 'id')
     .map((column) => `${column} = excluded.${column}`);
-  // Without a WHERE clause, SQLite parses ON as the start of a join constraint.
+  // MATERIALIZED parses each row once instead of once for each column. Without the WHERE clause,
+  // SQLite reads ON as the start of a join constraint.
   await client.execute(
-    `INSERT INTO ${table} (${columns.join()})
-     SELECT ${values.join()} FROM json_each($rows) WHERE true
+    `WITH newRows AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each($rows))
+     INSERT INTO ${table} (${columns.join()})
+     SELECT ${values.join()} FROM newRows WHERE true
      ON CONFLICT (id) DO UPDATE SET ${assignments.join()}`,
     { rows: rows.map((row) => columns.map((column) => row[column])) },
   );

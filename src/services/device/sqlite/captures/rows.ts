@@ -39,7 +39,7 @@ export interface CaptureRow extends Omit<Capture, 'isTyped' | 'isDone' | 'pdfPag
 
 /** Omits `exact` when it equals the quote, as it usually does. `parseCaptureRow` restores it. */
 export function compactAnchor({ anchor, quote }: Capture): Partial<TextAnchor> | null {
-  return anchor?.exact === quote ? { prefix: anchor.prefix, suffix: anchor.suffix } : anchor;
+  return anchor?.exact === quote ? { ...anchor, exact: undefined } : anchor;
 }
 
 export function parseCaptureRow(row: Omit<CaptureRow, 'sequence'>): Capture {
