@@ -7,6 +7,7 @@ import {
 import type { Capture } from '../../lib/models/capture';
 import type { Workspace } from '../../lib/models/workspace';
 import { getPageKey } from '../../lib/urls';
+import { createImportName, getNameKey } from '../../lib/workspaceNames';
 import type { FileReader } from '../../services/files';
 import type { Repository } from '../../services/repository';
 import type { MergeSummary } from '../../services/repository/transfer';
@@ -20,12 +21,14 @@ async function getTargetWorkspace({
   repository,
   getCurrentTime,
 }: ImportServices): Promise<Workspace> {
-  const id = HYPOTHESIS_WORKSPACE_ID;
+  const workspaces = await repository.listWorkspaces();
+  const storedWorkspace = workspaces.find(({ id }) => id === HYPOTHESIS_WORKSPACE_ID);
+  if (storedWorkspace) return storedWorkspace;
+
+  const usedKeys = new Set(workspaces.map((workspace) => getNameKey(workspace.name)));
+  const name = createImportName('Hypothesis', usedKeys);
   const now = getCurrentTime().toISOString();
-  const storedWorkspace = await repository.getWorkspace(id);
-  return (
-    storedWorkspace ?? { id, name: 'Hypothesis', createdAt: now, updatedAt: now, lastUrl: null }
-  );
+  return { id: HYPOTHESIS_WORKSPACE_ID, name, createdAt: now, updatedAt: now, lastUrl: null };
 }
 
 /** An edit in Hypothesis changes only the note, so the rest of a stored capture is kept. */

@@ -20,6 +20,7 @@ test.each([
   ['a time without an offset', { created: '2026-03-02T10:20:30' }, 'invalidDate'],
   ['a quote of 5,001 characters', { exact: 'q'.repeat(5001) }, 'quoteTooLong'],
   ['a note of 2,001 characters', { text: 'n'.repeat(2001) }, 'noteTooLong'],
+  ['a negative page index', { selectors: [{ type: 'PageSelector', index: -1 }] }, 'malformed'],
   ['a note that is not text', { text: 12 }, 'malformed'],
 ])('skips %s', (_name, fields, reason) => {
   expect(convertFields(fields)).toMatchObject({ capture: null, reasons: [reason] });
@@ -66,8 +67,8 @@ test('replaces mention markup with its text', () => {
   expect(convertFields({ text }).capture.annotation).toBe('Ask @editor <b>');
 });
 
-test('labels an unlabelled PDF page with its one-based number', () => {
-  const { capture } = convertFields({ selectors: [{ type: 'PageSelector', index: 0 }] });
+test.each([0, '0'])('labels the PDF page at index %j with its one-based number', (index) => {
+  const { capture } = convertFields({ selectors: [{ type: 'PageSelector', index }] });
   expect(capture.pdfPage).toEqual({ number: 1, label: '1' });
 });
 

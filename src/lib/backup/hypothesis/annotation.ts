@@ -24,16 +24,22 @@ export type QuoteSelector = v.InferOutput<typeof quoteSelectorSchema>;
 const pageSelectorSchema = v.object({
   type: v.literal('PageSelector'),
   /** Zero-based. */
-  index: v.pipe(v.number(), v.integer(), v.minValue(0), v.ltValue(Number.MAX_SAFE_INTEGER)),
+  index: v.pipe(
+    v.union([v.number(), v.pipe(v.string(), v.digits(), v.toNumber())]),
+    v.integer(),
+    v.minValue(0),
+    v.ltValue(Number.MAX_SAFE_INTEGER),
+  ),
   label: optionalTextSchema,
 });
 export type PageSelector = v.InferOutput<typeof pageSelectorSchema>;
 
-/** Selectors of other types become null. */
-const selectorSchema = v.fallback(
-  v.nullable(v.variant('type', [quoteSelectorSchema, pageSelectorSchema])),
-  null,
+const unusedSelectorSchema = v.pipe(
+  v.object({ type: v.pipe(v.string(), v.notValues(['TextQuoteSelector', 'PageSelector'])) }),
+  v.transform(() => null),
 );
+
+const selectorSchema = v.union([quoteSelectorSchema, pageSelectorSchema, unusedSelectorSchema]);
 
 export const annotationSchema = v.object({
   /** Absent when the annotation was exported before the server had stored it. */

@@ -4,7 +4,7 @@ import { formatNumber } from '../../numbers';
 import type { ChangeReason, SkipReason } from './convertAnnotation';
 
 export const NOTICE_LABELS: Record<SkipReason | ChangeReason, string> = {
-  malformed: 'Not a Hypothesis annotation',
+  malformed: "Couldn't be read",
   reply: 'A reply, with no quote of its own',
   noQuote: 'No quote',
   noWebUrl: 'No web address',
