@@ -1,5 +1,8 @@
 // What the viewer of saved HTML copies adds to the page protocol.
 
+/** A reserved name that never resolves, and that shares no cookies or storage with any site. */
+export const COPY_VIEWER_URL = 'https://saved-copy.invalid/';
+
 /** Id of the JSON script element that holds the `CopyViewerData`. */
 export const COPY_DATA_ELEMENT_ID = 'ibid-copy-data';
 
@@ -28,4 +31,9 @@ export interface CopyViewerData {
 export interface OpenLinkMessage {
   kind: 'openLink';
   href: string;
+}
+
+export function createAppearanceScript(appearance: CopyAppearance): string {
+  const options = JSON.stringify({ detail: appearance });
+  return `dispatchEvent(new CustomEvent('${APPEARANCE_EVENT_NAME}', ${options}));`;
 }

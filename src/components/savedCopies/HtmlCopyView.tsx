@@ -6,13 +6,9 @@ import { useServices } from '../../hooks/appContext';
 import { useCopyAppearance } from '../../hooks/sources/useCopyAppearance';
 import { useTheme } from '../../hooks/useTheme';
 import type { SavedCopy } from '../../lib/models/savedCopy';
-import {
-  COPY_VIEWER_URL,
-  createAppearanceScript,
-  createViewerDocument,
-} from '../../lib/savedCopies/viewerDocument';
 import { createCopyViewerHost } from '../../lib/store/copyViewerHost';
 import type { DocumentStore } from '../../lib/store/document';
+import { COPY_VIEWER_URL, createAppearanceScript } from '../../protocol/copyViewer';
 import { readCopyHtml } from '../../workflows/sources/copyFiles';
 
 interface HtmlCopyViewProps {
@@ -40,8 +36,13 @@ export function HtmlCopyView({
   const [viewerHtml, setViewerHtml] = useState<string | null>(null);
 
   const loadViewer = useEffectEvent(() => {
-    readCopyHtml(archive, copy.fileId)
-      .then((html) => createViewerDocument({ html, title: copy.title, appearance }, createId()))
+    Promise.all([
+      readCopyHtml(archive, copy.fileId),
+      import('../../lib/savedCopies/viewerDocument'),
+    ])
+      .then(([html, { createViewerDocument }]) =>
+        createViewerDocument({ html, title: copy.title, appearance }, createId()),
+      )
       .then(setViewerHtml, () =>
         onError('Its file is missing or damaged. Your captures are not affected.'),
       );

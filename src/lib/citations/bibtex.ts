@@ -47,7 +47,8 @@ function formatEntry(source: KeyedSource): string {
     // The inner braces stop a bibliography style from changing the title's case.
     title: `{${escapeText(getSourceTitle(source))}}`,
     journal: escapeText(journal),
-    publisher: escapeText(publisher),
+    // biblatex splits this field into a list at each bare `and`.
+    publisher: escapeText(publisher).replace(/ (and) /gi, ' {$1} '),
     // BibTeX reads `year`; biblatex reads `date`.
     year: escapeText(getYear(date)),
     date: escapeText(date),

@@ -12,7 +12,9 @@ import { parseDoi } from './parseDoi';
 export type CitationFormValues = Record<CitationField, string>;
 
 /** Phone keyboards replace straight quotation marks with those of the user's language. */
-const QUOTED_NAME_PATTERN = /^["“”„«{]([^"“”»}]+)["“”»}](?:, ?(.*))?$/;
+const QUOTED_NAME_PATTERN = /^["“”„«{](.+)["“”»}](?:, ?([^"“”;]*))?$/;
+/** A line break, or a semicolon next to a quoted name. */
+const AUTHOR_SEPARATOR_PATTERN = /\n|(?<=["“”»}]);|; ?(?=["“„«{])/;
 const LENGTH_MESSAGE = `Use ${formatNumber(MAX_FIELD_LENGTH)} characters or fewer`;
 
 /** `"Carbon Brief"` is kept whole, and `"Bank", Anna` is a person whatever the words suggest. */
@@ -50,7 +52,7 @@ export const citationFormSchema = v.object({
   title: v.pipe(textSchema, v.nonEmpty('Title required')),
   authors: v.pipe(
     v.string(),
-    v.transform((text) => text.split(/[\n;]/).flatMap(parseAuthorLine)),
+    v.transform((text) => text.split(AUTHOR_SEPARATOR_PATTERN).flatMap(parseAuthorLine)),
     v.maxLength(MAX_AUTHOR_COUNT, `List ${formatNumber(MAX_AUTHOR_COUNT)} authors or fewer`),
     v.check(
       (authors) => authors.flatMap(Object.values).every((part) => part.length <= MAX_FIELD_LENGTH),

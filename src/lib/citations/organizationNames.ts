@@ -15,14 +15,15 @@ const ORGANIZATION_WORDS = new Set(
   universidade university università universität université`.split(/\s+/),
 );
 
-const FUNCTION_WORD_PATTERN = /^The |\s(?:the|of|for|on|in|and|für)\s/;
+const NON_NAME_WORD_PATTERN =
+  /^(?:The|U\.S\.|U\.K\.|US|UK|UN|EU) |\s(?:the|of|for|on|in|and|für)\s/;
 const NON_NAME_CHARACTER_PATTERN = /[\d&@/:()]|\p{L}{2}\.\p{Ll}{2}/u;
 
 export function isOrganizationName(name: string): boolean {
   const words = name.toLowerCase().split(/[\s,.]+/);
   return (
     words.some((word) => ORGANIZATION_WORDS.has(word)) ||
-    FUNCTION_WORD_PATTERN.test(name) ||
+    NON_NAME_WORD_PATTERN.test(name) ||
     NON_NAME_CHARACTER_PATTERN.test(name)
   );
 }

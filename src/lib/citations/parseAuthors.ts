@@ -31,7 +31,7 @@ function splitWords(words: string[]): string[] {
 
 function splitName(name: string): string[] {
   if (name.includes(',')) return name.split(',').map((part) => part.trim());
-  const words = name.split(' ');
+  const words = name.replace(/\.(?=\p{Lu}\p{Ll})/u, '. ').split(' ');
   return words.length > MAX_PERSON_WORD_COUNT ? [] : splitWords(words);
 }
 

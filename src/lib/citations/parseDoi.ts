@@ -1,7 +1,7 @@
 import { decodePathSegment } from '../urls';
 
 const RESOLVER_URL_PATTERN = /^(?:https?:\/\/)?(?:dx\.|www\.)?doi\.org\/([^?#]+)/i;
-const LABEL_PATTERN = /^(?:info:doi\/|urn:doi:|doi\s*:?\s*)/i;
+const LABEL_PATTERN = /^(?:info:doi\/|urn:doi:|doi(?!\.)\s*:?\s*)/i;
 const DOI_PATTERN = /^10\.\d{4,9}(?:\.\d+)*\/\S+$/;
 
 /**

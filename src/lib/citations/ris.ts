@@ -7,8 +7,11 @@ import { getYear } from './parseDate';
 
 type RisField = [tag: string, value: string];
 
+/** RIS has no escape for a comma, which would split an organisation into family and given name. */
 function formatAuthor(author: Author): string {
-  return author.kind === 'person' ? `${author.family}, ${author.given}` : author.name;
+  return author.kind === 'person'
+    ? `${author.family}, ${author.given}`
+    : author.name.replaceAll(',', ' ');
 }
 
 function formatRecord(source: KeyedSource): string {

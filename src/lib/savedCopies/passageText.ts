@@ -6,7 +6,7 @@ const DISTINCTIVE_QUOTE_LENGTH = 60;
 /** The entities that HTML serialisation writes in text. */
 const ENTITY_CHARACTERS: Record<string, string> = { amp: '&', lt: '<', gt: '>', nbsp: ' ' };
 
-export function requiresContext({ exact, visibleText, duplicateScore }: TextAnchor): boolean {
+function requiresContext({ exact, visibleText, duplicateScore }: TextAnchor): boolean {
   return (visibleText ?? exact).length < DISTINCTIVE_QUOTE_LENGTH || duplicateScore !== undefined;
 }
 

@@ -1,19 +1,12 @@
-import {
-  APPEARANCE_EVENT_NAME,
-  COPY_DATA_ELEMENT_ID,
-  type CopyAppearance,
-  type CopyViewerData,
-} from '../../protocol/copyViewer';
-
-/** A reserved name that never resolves, and that shares no cookies or storage with any site. */
-export const COPY_VIEWER_URL = 'https://saved-copy.invalid/';
+// This module includes the viewer's script and fonts. Import it lazily.
+import { COPY_VIEWER_SCRIPT, COPY_VIEWER_STYLE } from '../../generated/copyViewer';
+import { COPY_DATA_ELEMENT_ID, type CopyViewerData } from '../../protocol/copyViewer';
 
 /**
  * Returns the document that displays a copy. The copy's HTML is embedded as data, and the policy
  * allows no request and no script but the one with `nonce`, which must be unpredictable.
  */
-export async function createViewerDocument(data: CopyViewerData, nonce: string): Promise<string> {
-  const { COPY_VIEWER_SCRIPT, COPY_VIEWER_STYLE } = await import('../../generated/copyViewer');
+export function createViewerDocument(data: CopyViewerData, nonce: string): string {
   const policy = [
     "default-src 'none'",
     `script-src 'nonce-${nonce}'`,
@@ -36,9 +29,4 @@ export async function createViewerDocument(data: CopyViewerData, nonce: string):
 <body>
 <script type="application/json" id="${COPY_DATA_ELEMENT_ID}">${json}</script>
 <script nonce="${nonce}">${COPY_VIEWER_SCRIPT}</script>`;
-}
-
-export function createAppearanceScript(appearance: CopyAppearance): string {
-  const options = JSON.stringify({ detail: appearance });
-  return `dispatchEvent(new CustomEvent('${APPEARANCE_EVENT_NAME}', ${options}));`;
 }

@@ -1,10 +1,10 @@
 import * as v from 'valibot';
 
+import { COPY_VIEWER_URL } from '../../protocol/copyViewer';
 import type { WebViewHandle } from '../../services/webView';
 import type { SavedCopy } from '../models/savedCopy';
 import { createPageChannel, type PageChannel } from '../pageChannel/channel';
 import { openLinkMessageSchema } from '../savedCopies/links';
-import { COPY_VIEWER_URL } from '../savedCopies/viewerDocument';
 import type { DocumentStore } from './document';
 
 export interface CopyViewerHost extends Pick<PageChannel, 'receiveMessage'> {

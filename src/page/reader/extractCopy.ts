@@ -2,7 +2,9 @@ import type { TextAnchor } from '../../protocol/anchor';
 import { MAX_COPY_HTML_LENGTH } from '../../protocol/constants';
 import type { PageRequestParams, PageResult } from '../../protocol/requests';
 import { keepArticle } from './keepArticle';
-import { keepPassages } from './keepPassages';
+import { keepPassages, removeRedundantMarkers } from './keepPassages';
+import { getMarkerIds } from './passageMarkers';
+import { renderMarker } from './renderLeaf';
 import { renderSnapshot } from './renderSnapshot';
 import { sanitizeElement } from './sanitizeCopy';
 import { takeSnapshot } from './takeSnapshot';
@@ -11,12 +13,13 @@ import { takeSnapshot } from './takeSnapshot';
 const MAX_ELEMENT_COUNT = 250_000;
 
 /** Holds a quote from a form field, or one that the page removed before the copy was made. */
-function renderAbsentPassage({ exact, visibleText }: TextAnchor, output: Document): Element {
+function renderAbsentPassage(anchor: TextAnchor, output: Document): Element {
   const section = output.createElement('section');
   const note = output.createElement('small');
   const quotation = output.createElement('blockquote');
   note.textContent = 'Selected on the page, but not part of its text when this copy was saved:';
-  quotation.textContent = visibleText ?? exact;
+  const [startMarker, endMarker] = getMarkerIds(anchor).map((id) => renderMarker(id, output));
+  quotation.append(startMarker, anchor.visibleText ?? anchor.exact, endMarker);
   section.append(output.createElement('hr'), note, quotation);
   return section;
 }
@@ -32,16 +35,15 @@ export async function extractCopy({
 
   const snapshot = takeSnapshot();
   keepArticle(snapshot);
-  const absentAnchors = await keepPassages(
-    snapshot.leaves,
-    passages.map(({ anchor }) => anchor),
-  );
+  const anchors = passages.map(({ anchor }) => anchor);
+  const absentAnchors = await keepPassages(snapshot.leaves, anchors);
 
   // This document has no browsing context, so its elements load nothing and run nothing.
   const output = document.implementation.createHTMLDocument();
   const content = renderSnapshot(snapshot.root, output);
   content.append(...absentAnchors.map((anchor) => renderAbsentPassage(anchor, output)));
   sanitizeElement(content);
+  await removeRedundantMarkers(content, anchors);
 
   const html = content.outerHTML;
   if (html.length > MAX_COPY_HTML_LENGTH) {

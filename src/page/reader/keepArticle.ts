@@ -36,7 +36,7 @@ function buildOutline(root: SnapshotElement): {
       } else if (child.isBlock) {
         const block = target.appendChild(outline.createElement(child.tagName));
         for (const name of SCORED_ATTRIBUTE_NAMES) {
-          const value = child.source.getAttribute(name);
+          const value = child.source?.getAttribute(name);
           if (value) block.setAttribute(name, value);
         }
         appendChildren(block, child);
@@ -71,7 +71,7 @@ function sumTextLengths(leaves: SnapshotLeaf[]): number {
 /** Readability drops headings, tables and whole sections that belong to the article's element. */
 function restoreContent(element: SnapshotElement, isInsideArticle: boolean): void {
   const { tagName, isKept, isBlock, source, children } = element;
-  if (!isKept && (!isInsideArticle || (isBlock && source.matches(PERIPHERAL_SELECTOR)))) return;
+  if (!isKept && (!isInsideArticle || (isBlock && source?.matches(PERIPHERAL_SELECTOR)))) return;
   if (INDIVISIBLE_TAG_PATTERN.test(tagName)) return keepSubtree(element);
 
   const isArticle = isInsideArticle || tagName === 'article' || tagName === 'main';

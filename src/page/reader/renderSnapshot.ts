@@ -1,12 +1,7 @@
 import { removeFragment } from '../../lib/urls';
-import { renderFormula } from './renderFormula';
+import { appendLeaf } from './renderLeaf';
 import { HTML_ATTRIBUTE_NAMES } from './sanitizeCopy';
-import {
-  hasVisibleText,
-  type SnapshotElement,
-  type SnapshotLeaf,
-  type SnapshotNode,
-} from './snapshot';
+import { hasVisibleText, type SnapshotElement, type SnapshotNode } from './snapshot';
 
 const LIST_TYPES: Record<string, string> = {
   'lower-alpha': 'a',
@@ -40,6 +35,7 @@ export function renderSnapshot(root: SnapshotElement, output: Document): Element
   );
 
   function listAttributes({ tagName, source }: SnapshotElement): [name: string, value: string][] {
+    if (!source) return [];
     const attributes: [string, string][] = [];
     for (const name of source.getAttributeNames()) {
       const isKept =
@@ -53,18 +49,6 @@ export function renderSnapshot(root: SnapshotElement, output: Document): Element
       attributes.push(['type', LIST_TYPES[getComputedStyle(source).listStyleType] ?? '']);
     }
     return attributes.filter(([, value]) => value);
-  }
-
-  function appendLeaf(target: Element, { kind, text, source }: SnapshotLeaf): void {
-    if (kind === 'hidden') return;
-    if (kind === 'formula') return target.append(renderFormula(source, output));
-    if (kind === 'text' || (kind === 'lines' && target.closest('pre'))) return target.append(text);
-    const span = target.appendChild(output.createElement('span'));
-    if (kind === 'image') span.dataset.alt = text;
-    else {
-      span.dataset.lines = '';
-      span.textContent = text;
-    }
   }
 
   function appendElement(target: Element, node: SnapshotElement): void {
@@ -85,7 +69,7 @@ export function renderSnapshot(root: SnapshotElement, output: Document): Element
 
   const container = output.createElement('div');
   container.lang = document.documentElement.lang;
-  container.dir = getComputedStyle(root.source).direction;
+  container.dir = getComputedStyle(document.body).direction;
   appendChildren(container, root);
   return container;
 }

@@ -10,7 +10,8 @@ export interface SnapshotElement extends SnapshotBase {
   /** The tag in the copy, which can differ from that of `source`. */
   tagName: string;
   isBlock: boolean;
-  source: Element;
+  /** Null for an element that stands for a style, such as `sup`. */
+  source: Element | null;
   children: SnapshotNode[];
 }
 
@@ -23,6 +24,8 @@ export interface SnapshotLeaf extends SnapshotBase {
   text: string;
   /** The element that holds the text, or that draws the image or formula. */
   source: Element;
+  /** The ends of passages that lie in this leaf. `offset` is an index into `text`. */
+  markers?: { id: string; offset: number; isEnd: boolean }[];
 }
 
 export type SnapshotNode = SnapshotElement | SnapshotLeaf;

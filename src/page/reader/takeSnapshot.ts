@@ -1,26 +1,17 @@
 import { isElement, isText, listFlatChildren } from '../selection/flatTree';
 import { FORMULA_SELECTOR } from '../selection/formulas';
 import { isCollapsedDetail, isSubtreeHidden, isTextHidden } from '../selection/visibility';
-import { HTML_TAG_NAMES } from './sanitizeCopy';
+import { isSpacedFrom, readFormatting } from './elementFormatting';
 import type { Snapshot, SnapshotElement, SnapshotLeaf } from './snapshot';
 
 const SKIPPED_TAG_NAMES = new Set(
   'input link meta noscript script select style template textarea'.split(' '),
 );
 
-/** The browser draws these as blocks, so they become plain spans when a page draws them inline. */
-const BLOCK_TAG_PATTERN = /^(?:div|p|section|aside|header|footer|h[1-6])$/;
-
-/** Chooses the tag that gives `element` the same meaning without the page's style sheets. */
-function getTagName({ localName }: Element, style: CSSStyleDeclaration, isBlock: boolean): string {
-  const isInlinedBlock =
-    !isBlock && BLOCK_TAG_PATTERN.test(localName) && style.display === 'inline';
-  if (localName !== 'span' && HTML_TAG_NAMES.has(localName) && !isInlinedBlock) return localName;
-  if (isBlock) return 'div';
-  const { verticalAlign } = style;
-  if (verticalAlign === 'super') return 'sup';
-  if (verticalAlign === 'sub') return 'sub';
-  return style.textDecorationLine.includes('line-through') ? 's' : 'span';
+/** An element of the page and its computed style. */
+interface StyledElement {
+  source: Element;
+  style: CSSStyleDeclaration;
 }
 
 /** A rich text editor holds what the user typed, like a form field. */
@@ -28,18 +19,14 @@ function isEditor(element: Element): boolean {
   return element.hasAttribute('contenteditable') && (element as HTMLElement).isContentEditable;
 }
 
-function isDropCap(element: Element, style: CSSStyleDeclaration): boolean {
-  return element.localName === 'span' && style.float !== 'none' && element.textContent.length <= 2;
-}
-
 /** A line break stays one, because between CJK characters it is not drawn as a space. */
 function collapseSpace(whitespace: string): string {
   return whitespace.includes('\n') ? '\n' : ' ';
 }
 
-function createElement(
+function addElement(
   parent: SnapshotElement | null,
-  source: Element,
+  source: Element | null,
   tagName: string,
   isBlock: boolean,
 ): SnapshotElement {
@@ -61,85 +48,97 @@ export function takeSnapshot(): Snapshot {
   const leaves: SnapshotLeaf[] = [];
 
   function addLeaf(
-    parent: SnapshotElement,
+    parent: SnapshotElement | null,
     source: Element,
     kind: SnapshotLeaf['kind'],
     text: string,
   ): void {
     const leaf: SnapshotLeaf = { kind, text, source, parent, isKept: false };
-    parent.children.push(leaf);
+    parent?.children.push(leaf);
     leaves.push(leaf);
   }
 
-  /** Keeps the words of adjacent blocks apart in `leaves`. It is not part of the tree. */
-  function addWordBreak(source: Element): void {
-    leaves.push({ kind: 'hidden', text: '\n', source, parent: null, isKept: false });
-  }
-
-  function readText(
-    parent: SnapshotElement,
-    source: Element,
-    style: CSSStyleDeclaration,
-    text: string,
-  ): void {
+  function readText(parent: SnapshotElement, { source, style }: StyledElement, text: string): void {
     if (/\S/.test(text) && isTextHidden(style)) addLeaf(parent, source, 'hidden', text);
     else if (!/[\n\t]| {2}/.test(text)) addLeaf(parent, source, 'text', text);
     else if (/^(?:pre|break-spaces)/.test(style.whiteSpace)) addLeaf(parent, source, 'lines', text);
-    else addLeaf(parent, source, 'text', text.replace(/[ \t\r\n]+/g, collapseSpace));
+    else addLeaf(parent, source, 'text', text.replace(/[ \t\r\n]{2,}/g, collapseSpace));
   }
 
-  function readChildren(
-    parent: SnapshotElement,
-    source: Element,
-    style: CSSStyleDeclaration,
-  ): void {
+  function readChildren(parent: SnapshotElement, styled: StyledElement): void {
+    const { source, style } = styled;
     for (const child of listFlatChildren(source)) {
       if (isCollapsedDetail(child, source))
         addLeaf(parent, source, 'hidden', child.textContent ?? '');
-      else if (isText(child)) readText(parent, source, style, child.data);
-      else if (isElement(child)) readElement(parent, child);
+      else if (isText(child)) readText(parent, styled, child.data);
+      else if (isElement(child)) readElement(parent, child, style);
     }
   }
 
-  function readDocument(parent: SnapshotElement | null, { body }: Document): SnapshotElement {
-    const element = createElement(parent, body, 'div', true);
-    readChildren(element, body, getComputedStyle(body));
+  function readBody(parent: SnapshotElement | null, source: Element): SnapshotElement {
+    const element = addElement(parent, source, 'div', true);
+    readChildren(element, { source, style: getComputedStyle(source) });
     return element;
   }
 
-  function readFrame(
-    parent: SnapshotElement,
-    frame: HTMLIFrameElement,
-    style: CSSStyleDeclaration,
-  ): void {
-    const isVisible =
-      frame.offsetWidth > 1 && frame.offsetHeight > 1 && style.visibility === 'visible';
+  function readFrame(parent: SnapshotElement, frame: HTMLIFrameElement): void {
     const body = frame.contentDocument?.body;
-    if (isVisible && body && !body.isContentEditable) readDocument(parent, body.ownerDocument);
+    if (body && !body.isContentEditable && Math.min(frame.clientWidth, frame.clientHeight) > 1) {
+      readBody(parent, body);
+    }
   }
 
-  function readElement(parent: SnapshotElement, source: Element): void {
+  function readContainer(
+    parent: SnapshotElement,
+    styled: StyledElement,
+    parentStyle: CSSStyleDeclaration,
+  ): void {
+    const { source, style } = styled;
+    const { isBlock, tagName, innerTagNames } = readFormatting(source, style, parentStyle);
+    function addSeparator(
+      sibling: Node | null,
+      margin: 'marginInlineStart' | 'marginInlineEnd',
+    ): void {
+      // A leaf without a parent keeps words apart when passages are located, and is not rendered.
+      if (isBlock || tagName === 'br') addLeaf(null, source, 'hidden', '\n');
+      else if (isSpacedFrom(sibling, style, margin)) addLeaf(parent, source, 'text', ' ');
+    }
+
+    addSeparator(source.previousSibling, 'marginInlineStart');
+    let element = addElement(parent, source, tagName, isBlock);
+    for (const innerTagName of innerTagNames)
+      element = addElement(element, null, innerTagName, false);
+    readChildren(element, styled);
+    addSeparator(source.nextSibling, 'marginInlineEnd');
+  }
+
+  function readElement(
+    parent: SnapshotElement,
+    source: Element,
+    parentStyle: CSSStyleDeclaration,
+  ): void {
     const { localName } = source;
     if (SKIPPED_TAG_NAMES.has(localName)) return;
     const style = getComputedStyle(source);
     if (localName === 'iframe' || localName === 'frame') {
-      readFrame(parent, source as HTMLIFrameElement, style);
+      if (style.visibility === 'visible') readFrame(parent, source as HTMLIFrameElement);
     } else if (isEditor(source) || (localName !== 'rt' && isSubtreeHidden(source, style))) {
       addLeaf(parent, source, 'hidden', source.textContent);
     } else if (source.matches(FORMULA_SELECTOR)) {
-      addLeaf(parent, source, 'formula', source.textContent);
+      addLeaf(
+        parent,
+        source,
+        style.visibility === 'visible' ? 'formula' : 'hidden',
+        source.textContent,
+      );
     } else if (localName === 'img') {
       const description = (source as HTMLImageElement).alt.trim();
-      if (description) addLeaf(parent, source, 'image', description);
+      if (description && style.visibility === 'visible')
+        addLeaf(parent, source, 'image', description);
     } else {
-      const isBlock = !/^(?:inline|contents|ruby)/.test(style.display) && !isDropCap(source, style);
-      const element = createElement(parent, source, getTagName(source, style, isBlock), isBlock);
-      const separatesWords = isBlock || localName === 'br';
-      if (separatesWords) addWordBreak(source);
-      readChildren(element, source, style);
-      if (separatesWords) addWordBreak(source);
+      readContainer(parent, { source, style }, parentStyle);
     }
   }
 
-  return { root: readDocument(null, document), leaves };
+  return { root: readBody(null, document.body), leaves };
 }

@@ -4,9 +4,8 @@ import type { Capture } from '../../lib/models/capture';
 import { MAX_PDF_BYTES, type SavedCopy } from '../../lib/models/savedCopy';
 import type { PageConnection } from '../../lib/pageChannel/connection';
 import type { FileReader, FileStore } from '../../services/files';
+import { copyBytes, haveEqualBytes } from '../pdf/fileBytes';
 import { storeCopy, type CopyServices } from './copyFiles';
-
-const CHUNK_BYTES = 1024 * 1024;
 
 /** An open PDF cannot change, so its bytes are compared or copied once per connection. */
 const copyIdsByConnection = new WeakMap<PageConnection, string>();
@@ -29,18 +28,6 @@ async function openViewerFile(connection: PageConnection): Promise<FileReader> {
   };
 }
 
-async function haveEqualBytes(first: FileReader, second: FileReader): Promise<boolean> {
-  if (first.byteCount !== second.byteCount) return false;
-  for (let offset = 0; offset < first.byteCount; offset += CHUNK_BYTES) {
-    const firstChunk = await first.read(offset, CHUNK_BYTES);
-    const secondChunk = await second.read(offset, CHUNK_BYTES);
-    for (let index = 0; index < firstChunk.length; index++) {
-      if (firstChunk[index] !== secondChunk[index]) return false;
-    }
-  }
-  return true;
-}
-
 async function findIdenticalCopy(
   archive: FileStore,
   copies: SavedCopy[],
@@ -58,11 +45,7 @@ function storePdf(services: CopyServices, capture: Capture, file: FileReader): P
   return storeCopy(services, capture, {
     format: 'pdf',
     byteCount: file.byteCount,
-    async writeBytes(writer) {
-      for (let offset = 0; offset < file.byteCount; offset += CHUNK_BYTES) {
-        await writer.append(await file.read(offset, CHUNK_BYTES));
-      }
-    },
+    writeBytes: (writer) => copyBytes(file, writer),
   });
 }
 

@@ -1,4 +1,5 @@
 // Runs in the app's own document that displays a saved HTML copy.
+import { PAGE_API_NAME } from '../../../protocol/constants';
 import {
   APPEARANCE_EVENT_NAME,
   COPY_DATA_ELEMENT_ID,
@@ -9,6 +10,7 @@ import { startHtmlDocument } from '../../startHtmlDocument';
 import { sanitizeHtml } from '../sanitizeCopy';
 import { applyAppearance } from './appearance';
 import { handleLinkClick } from './links';
+import { createMarkedPassageHandlers } from './markedPassages';
 
 async function showCopy({ html, title, appearance }: CopyViewerData): Promise<void> {
   document.title = title;
@@ -22,6 +24,7 @@ async function showCopy({ html, title, appearance }: CopyViewerData): Promise<vo
   await Promise.allSettled([...document.fonts].map((font) => font.load()));
   document.body.replaceChildren(sanitizeHtml(html) ?? '');
   startHtmlDocument();
+  window[PAGE_API_NAME]?.registerHandlers(createMarkedPassageHandlers());
 }
 
 void showCopy(JSON.parse(document.getElementById(COPY_DATA_ELEMENT_ID)!.textContent));
