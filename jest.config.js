@@ -1,11 +1,14 @@
 const iosPreset = require('jest-expo/ios/jest-preset');
 
 /** Packages published as untranspiled ES modules, in addition to those that jest-expo lists. */
-const UNTRANSPILED_PACKAGES = ['standard-navigation', 'sonner-native'];
+const UNTRANSPILED_PACKAGES = ['standard-navigation', 'sonner-native', 'uuid'];
 
 function createBabelTransform(platform) {
   const caller = { name: 'metro', bundler: 'metro', platform };
-  return { '\\.[jt]sx?$': ['babel-jest', { presets: ['expo/internal/babel-preset'], caller }] };
+  const presets = ['expo/internal/babel-preset'];
+  // Metro compiles `import()` itself, so the preset leaves it in place.
+  const plugins = ['@babel/plugin-transform-dynamic-import'];
+  return { '\\.[jt]sx?$': ['babel-jest', { presets, plugins, caller }] };
 }
 
 function createDeviceProject(platform) {
@@ -14,6 +17,7 @@ function createDeviceProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/device/**/*.test.ts?(x)'],
+    setupFiles: ['<rootDir>/test/device/support/setup.ts'],
     transform: createBabelTransform(platform),
     transformIgnorePatterns: [
       packagePattern.replace('(?!(', `(?!(${UNTRANSPILED_PACKAGES.join('|')}|`),
