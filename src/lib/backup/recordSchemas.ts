@@ -11,11 +11,8 @@ import { CAPTURE_TYPES, MAX_ANNOTATION_LENGTH } from '../models/capture';
 import type { RecordBatch } from '../models/recordBatch';
 import { MAX_PDF_BYTES } from '../models/savedCopy';
 import { DIGEST_GROUPINGS, SEARCH_ENGINES } from '../models/settings';
-import { parseLocalFileUrl, parseWebUrl } from '../urls';
 import { workspaceNameSchema } from '../workspaceNames';
-
-/** Chromium's limit. Navigation events are not subject to the page protocol's shorter one. */
-const MAX_STORED_URL_LENGTH = 2 * 1024 * 1024;
+import { documentUrlSchema } from './documentUrl';
 
 /** Lowercase only: a file id is a file name, and a file system can ignore case. */
 const ID_PATTERN = /^[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
@@ -29,14 +26,6 @@ function isTimestamp(text: string): boolean {
 const idSchema = v.pipe(v.string(), v.regex(ID_PATTERN));
 const timestampSchema = v.pipe(v.string(), v.check(isTimestamp));
 const titleSchema = v.pipe(v.string(), v.maxLength(MAX_TITLE_LENGTH));
-
-export const documentUrlSchema = v.pipe(
-  v.string(),
-  v.maxLength(MAX_STORED_URL_LENGTH),
-  // `URL` accepts tabs and line breaks, which would start a new line in an export.
-  v.transform((url) => url.replace(/\p{Cc}/gu, encodeURIComponent)),
-  v.check((url) => parseWebUrl(url) !== null || parseLocalFileUrl(url) !== null),
-);
 
 /** A page supplies this value, so one that is not percent-encoded is dropped instead of refused. */
 const textFragmentSchema = v.fallback(

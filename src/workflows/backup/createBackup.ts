@@ -20,7 +20,7 @@ import { createProgressTracker, type ProgressTracker, type TaskOptions } from '.
 import { createZipWriter, type ZipWriter } from './zip/zipWriter';
 
 /** For the progress bar: a capture takes about as long as this many bytes of a file. */
-const CAPTURE_WEIGHT = 20_000;
+const CAPTURE_WEIGHT = 5000;
 
 export type BackupServices = Pick<
   AppServices,

@@ -16,8 +16,8 @@ import {
   type Capture,
   type CaptureType,
 } from '../../models/capture';
-import { getDomain, parseLocalFileUrl } from '../../urls';
-import { documentUrlSchema } from '../recordSchemas';
+import { getDomain } from '../../urls';
+import { webUrlSchema } from '../documentUrl';
 import {
   annotationSchema,
   type Annotation,
@@ -55,8 +55,8 @@ function getRenderedText(sourceText: string): string {
 }
 
 function parsePageUrl(url: string | undefined): string | null {
-  const result = v.safeParse(documentUrlSchema, url);
-  return result.success && !parseLocalFileUrl(result.output) ? result.output : null;
+  const result = v.safeParse(webUrlSchema, url);
+  return result.success ? result.output : null;
 }
 
 /** The first tag that names a capture type decides it. */

@@ -1,15 +1,15 @@
 import { buf as computeCrc } from 'crc-32';
-import { deflateSync, Zip, type ZipInputFile } from 'fflate';
+import { Zip, type ZipInputFile } from 'fflate';
 
 import { BackupTooLargeError } from '../../../lib/backup/errors';
 import { getMaxEntryBytes, MAX_BACKUP_BYTES, MAX_ENTRY_COUNT } from '../../../lib/backup/format';
 import type { FileReader, FileWriter } from '../../../services/files';
-import { CHUNK_BYTES, DEFLATED, STORED } from './constants';
+import { CHUNK_BYTES, STORED } from './constants';
 
 /** Each method rejects with `BackupTooLargeError` rather than exceed a limit of the format. */
 export interface ZipWriter {
   addText(path: string, text: string): Promise<void>;
-  /** Stores `file` uncompressed, and awaits `onChunk` after each chunk. */
+  /** Awaits `onChunk` after each chunk. */
   addFile(
     path: string,
     file: FileReader,
@@ -19,6 +19,7 @@ export interface ZipWriter {
   finish(): Promise<number>;
 }
 
+/** Entries are stored uncompressed: without a JIT, deflating takes most of a backup's time. */
 export function createZipWriter(output: FileWriter): ZipWriter {
   const pendingChunks: Uint8Array[] = [];
   let zipError: Error | null = null;
@@ -42,7 +43,7 @@ export function createZipWriter(output: FileWriter): ZipWriter {
     }
   }
 
-  function startEntry(path: string, byteCount: number, compression: number): ZipInputFile {
+  function startEntry(path: string, byteCount: number): ZipInputFile {
     entryCount += 1;
     unpackedByteCount += byteCount;
     if (
@@ -52,7 +53,7 @@ export function createZipWriter(output: FileWriter): ZipWriter {
     ) {
       throw new BackupTooLargeError(`Entry ${entryCount} (${byteCount} bytes) exceeds a limit`);
     }
-    const entry: ZipInputFile = { filename: path, size: byteCount, crc: 0, compression };
+    const entry: ZipInputFile = { filename: path, size: byteCount, crc: 0, compression: STORED };
     zip.add(entry);
     return entry;
   }
@@ -65,13 +66,13 @@ export function createZipWriter(output: FileWriter): ZipWriter {
   return {
     async addText(path, text) {
       const bytes = new TextEncoder().encode(text);
-      const entry = startEntry(path, bytes.length, DEFLATED);
+      const entry = startEntry(path, bytes.length);
       entry.crc = computeCrc(bytes);
-      await writeData(entry, deflateSync(bytes, { level: 1 }), true);
+      await writeData(entry, bytes, true);
     },
 
     async addFile(path, file, onChunk) {
-      const entry = startEntry(path, file.byteCount, STORED);
+      const entry = startEntry(path, file.byteCount);
       for (let offset = 0; offset < file.byteCount; offset += CHUNK_BYTES) {
         const chunk = await file.read(offset, CHUNK_BYTES);
         entry.crc = computeCrc(chunk, entry.crc);
