@@ -77,8 +77,8 @@ module.exports = defineConfig([
     },
   },
   {
-    // Playwright fixtures receive a callback named `use`, which is not React's.
+    // A Playwright fixture must destructure its first parameter, even when it needs nothing.
     files: ['test/{flows,page}/**'],
-    rules: { 'react-hooks/rules-of-hooks': 'off' },
+    rules: { 'no-empty-pattern': 'off' },
   },
 ]);

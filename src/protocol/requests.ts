@@ -21,7 +21,9 @@ const selectionSnapshotSchema = v.object({
   /** Null for text that cannot be anchored, such as the value of a text area. */
   anchor: v.nullable(textAnchorSchema),
   /** Percent-encoded value of a `#:~:text=` directive, or null when none identifies the passage. */
-  textFragment: v.nullable(v.pipe(v.string(), v.maxLength(MAX_TEXT_FRAGMENT_LENGTH))),
+  textFragment: v.nullable(
+    v.pipe(v.string(), v.maxLength(MAX_TEXT_FRAGMENT_LENGTH), v.regex(/^[\w%,.!~*'()-]+$/)),
+  ),
   pdfPage: v.nullable(pdfPageSchema),
 });
 export type SelectionSnapshot = v.InferOutput<typeof selectionSnapshotSchema>;

@@ -11,7 +11,8 @@ export interface HighlightSync {
 /** A document identifies its highlights by small integers, and never learns a capture's id. */
 export function createHighlightSync(connection: PageConnection): HighlightSync {
   const keysByCaptureId = new Map<string, number>();
-  let sentSignature = '';
+  // An empty list is sent too, because it clears the highlights of the previous in-page route.
+  let sentSignature: string | null = null;
 
   function createHighlight(capture: Capture): PassageHighlight[] {
     const passage = getPassage(capture);

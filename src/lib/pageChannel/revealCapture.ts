@@ -18,5 +18,8 @@ export async function revealCapture(
   if (parseWebUrl(document.url)?.origin !== parseWebUrl(capture.pageUrl)?.origin) {
     return { status: 'redirected' };
   }
-  return document.connection.sendRequest('revealPassage', passage);
+  const result = await document.connection.sendRequest('revealPassage', passage);
+  // An anchor also covers hidden text, which can differ while the visible wording does not.
+  const hasSameWording = result.status === 'changed' && result.currentText === capture.quote;
+  return hasSameWording ? { status: 'unchanged' } : result;
 }
