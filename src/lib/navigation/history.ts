@@ -3,7 +3,7 @@
 // such an entry is current, the web view stays at the nearest earlier page.
 import { isSameDocumentUrl } from './compareUrls';
 
-const MAX_ENTRY_COUNT = 200;
+const MAX_ENTRY_COUNT = 1000;
 
 export interface HistoryEntry {
   kind: 'page' | 'pdf' | 'start';
@@ -38,6 +38,14 @@ export function pushEntry(history: BrowserHistory, entry: HistoryEntry): Browser
   return { entries, index: entries.length - 1 };
 }
 
+/** Makes the entry at `index` the current one, as a page at `url`. */
+export function replaceEntry(history: BrowserHistory, index: number, url: string): BrowserHistory {
+  const page: HistoryEntry = { kind: 'page', url };
+  if (history.entries[index]?.kind !== 'page') return pushEntry(history, page);
+  const entries = history.entries.map((entry, entryIndex) => (entryIndex === index ? page : entry));
+  return { entries, index };
+}
+
 function findNearestIndex(
   { entries, index }: BrowserHistory,
   step: HistoryStep,
@@ -67,9 +75,8 @@ export function findTraversalTarget(
   canWebViewTraverse: boolean,
 ): number | 'webView' | null {
   const adjacentIndex = history.index + step;
-  if (getCurrentEntry(history)?.kind !== 'page') {
-    return history.entries[adjacentIndex] ? adjacentIndex : null;
-  }
+  if (!history.entries[adjacentIndex]) return null;
+  if (getCurrentEntry(history)?.kind !== 'page') return adjacentIndex;
   const nonPageIndex = findNearestIndex(history, step, (entry) => !isPage(entry));
   return canWebViewTraverse && nonPageIndex !== adjacentIndex ? 'webView' : nonPageIndex;
 }

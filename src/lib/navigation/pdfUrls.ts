@@ -13,9 +13,10 @@ const PDF_PATH_PATTERNS = [
 ];
 const PDF_QUERY_PATTERN =
   /[?&](format|type|mimetype|download|output)=(pdf|application(\/|%2f)pdf|printable)(&|$)/i;
+const PDF_ENDPOINT_PATTERN = /^[^?]*\/pdf\?\w*id=/i;
 
-/** Pages about a PDF: a wiki's file description, a repository's preview, any `.html` file. */
-const PAGE_PATH_PATTERN = /\/wiki\/[^/]+(:|%3a)|\/blob\/|\.html?$/i;
+/** Pages about PDFs: a wiki's file description, a repository's preview, a search, `.html`. */
+const PAGE_PATH_PATTERN = /\/wiki\/[^/]+(:|%3a)|\/blob\/|\/search\/?$|\.html?$/i;
 
 /** Longer paths are not examined, which bounds the cost of the patterns. */
 const MAX_PATH_LENGTH = 2048;
@@ -30,6 +31,8 @@ export function isLikelyPdfUrl(url: string): boolean {
   const { pathname, search } = parsedUrl;
   if (pathname.length > MAX_PATH_LENGTH || PAGE_PATH_PATTERN.test(pathname)) return false;
   return (
-    PDF_PATH_PATTERNS.some((pattern) => pattern.test(pathname)) || PDF_QUERY_PATTERN.test(search)
+    PDF_PATH_PATTERNS.some((pattern) => pattern.test(pathname)) ||
+    PDF_QUERY_PATTERN.test(search) ||
+    PDF_ENDPOINT_PATTERN.test(pathname + search)
   );
 }

@@ -58,6 +58,7 @@ function createSession(options: BrowserOptions): BrowserSession {
     visits: createVisitRecorder(repository, workspaceId, () =>
       showToast(SAVE_FAILED_MESSAGE, { kind: 'error' }),
     ),
+    loadedPdfUrls: new Set(),
     takeToastToken: createRateLimiter(MAX_PAGE_TOASTS_PER_SECOND),
     history: EMPTY_HISTORY,
     navigation: createNavigation(),

@@ -7,12 +7,13 @@ import {
   followTraversal,
   getCurrentEntry,
   pushEntry,
-  type HistoryStep,
+  replaceEntry,
+  type BrowserHistory,
 } from '../../navigation/history';
 import type { LoadFailure, PageTransition } from '../../navigation/pageState';
 import { isLikelyPdfUrl } from '../../navigation/pdfUrls';
 import { hasAllowedScheme } from '../../navigation/schemes';
-import { parseWebUrl } from '../../urls';
+import { parseWebUrl, removeFragment } from '../../urls';
 import { showCurrentEntry, showPdf } from './commands';
 import { createNavigation, setOverlay, type BrowserSession } from './session';
 
@@ -48,7 +49,8 @@ export function decideNavigation(session: BrowserSession, request: NavigationReq
     reportUnsupportedLink(session);
     return false;
   }
-  if (requiresWebView || !isLikelyPdfUrl(url)) return true;
+  const isPdf = isLikelyPdfUrl(url) || session.loadedPdfUrls.has(removeFragment(url));
+  if (requiresWebView || !isPdf) return true;
   if (isFragmentJump(session.pageView.getState().url, url)) return true;
   adoptPageNavigation(session);
   if (session.navigation.pdfAttemptCount >= MAX_PDF_ATTEMPT_COUNT) return true;
@@ -56,20 +58,23 @@ export function decideNavigation(session: BrowserSession, request: NavigationReq
   return false;
 }
 
-/** Returns the directions in which the latest commit may have moved through the history. */
-function listPossibleSteps({ navigation: { request }, pageView }: BrowserSession): HistoryStep[] {
-  if (request) return request.kind === 'traversal' ? [request.step] : [];
-  // A new page clears the forward list, so this is an edge swipe or the page's `history.go()`.
-  return pageView.getState().canGoForward ? [-1, 1] : [];
-}
-
-function updateHistory(session: BrowserSession, url: string): void {
-  const { history } = session;
+/** Returns the history after the web view's URL has changed to `url`. */
+function getNextHistory(session: BrowserSession, url: string): BrowserHistory {
+  const { history, pageView } = session;
+  const { request } = session.navigation;
   const currentEntry = getCurrentEntry(history);
-  if (currentEntry?.kind === 'page' && currentEntry.url === url) return;
-  session.history =
-    followTraversal(history, url, listPossibleSteps(session)) ??
-    pushEntry(history, { kind: 'page', url });
+  if (currentEntry?.kind === 'page' && currentEntry.url === url) return history;
+  if (request?.kind === 'traversal') {
+    const { step } = request;
+    return (
+      followTraversal(history, url, [step]) ?? replaceEntry(history, history.index + step, url)
+    );
+  }
+  // A new entry clears the forward list, so this is an edge swipe, `history.go` or `replaceState`.
+  if (!request && pageView.getState().canGoForward) {
+    return followTraversal(history, url, [-1, 1]) ?? replaceEntry(history, history.index, url);
+  }
+  return pushEntry(history, { kind: 'page', url });
 }
 
 function handleCommit(session: BrowserSession, url: string, isLoad: boolean): void {
@@ -82,13 +87,13 @@ function handleCommit(session: BrowserSession, url: string, isLoad: boolean): vo
   }
   if (pageView.getState().failure) {
     // Android's own error page takes a history entry.
-    if (overlay?.kind === 'error') updateHistory(session, url);
+    if (overlay?.kind === 'error') session.history = getNextHistory(session, url);
     return;
   }
   const isFromOutgoingPage =
     request?.kind === 'load' && !isLoad && !isSameDocumentUrl(url, request.url);
   if (isPageInactive(session) || (isFromOutgoingPage && overlay)) return;
-  updateHistory(session, url);
+  session.history = getNextHistory(session, url);
   if (isFromOutgoingPage) return;
 
   if (request) session.navigation = { ...navigation, request: null, revealPhase: 'awaitingScript' };

@@ -1,7 +1,7 @@
 // Reactions to the PDF viewer. The caller publishes the session's state afterwards.
 import { UNSUPPORTED_LINK_MESSAGE } from '../../messages';
 import { pushEntry } from '../../navigation/history';
-import { parseWebUrl } from '../../urls';
+import { parseWebUrl, removeFragment } from '../../urls';
 import type { PdfViewEvent } from '../pdfViewer';
 import { loadPage, openUrl, showCurrentEntry } from './commands';
 import { revealCapture, setOverlay, type BrowserSession } from './session';
@@ -11,6 +11,7 @@ const UNDISPLAYABLE_LINK_MESSAGE = "This link isn't a web page or a PDF.";
 
 function handleLoaded(session: BrowserSession, pdf: PdfOverlay, url: string, title: string): void {
   session.pdfProgress = null;
+  session.loadedPdfUrls.add(removeFragment(pdf.url));
   // A PDF that the web view displays has a history entry already, and usually a visit.
   if (pdf.evidence !== 'inline') {
     session.overlay = { ...pdf, url };

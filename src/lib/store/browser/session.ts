@@ -37,6 +37,8 @@ export interface BrowserSession extends BrowserOptions {
   readonly documentStore: DocumentStore;
   readonly pageView: PageView;
   readonly visits: VisitRecorder;
+  /** URLs, without a fragment, that have opened in the PDF viewer. */
+  readonly loadedPdfUrls: Set<string>;
   /** False when pages have caused too many toasts in the last second. */
   takeToastToken(): boolean;
   history: BrowserHistory;
@@ -88,9 +90,11 @@ export function publishState(session: BrowserSession): void {
   const page = pageView.getState();
 
   pageView.syncDocument(!overlay);
-  // A site's error page is not the capture's source, so it is not searched for the passage.
-  const isSourceOpen = !overlay && page.documentId !== null && page.httpErrorStatus === null;
-  if (isSourceOpen && navigation.revealPhase === 'awaitingScript') revealCapture(session);
+  if (!overlay && page.documentId !== null && navigation.revealPhase === 'awaitingScript') {
+    // A site's error page is not the capture's source, so it is not searched for the passage.
+    if (page.httpErrorStatus === null) revealCapture(session);
+    else navigation.revealPhase = 'done';
+  }
 
   const isPageLoading = page.isLoading && (!overlay || request !== null);
   const isLoading = isPageLoading || request?.kind === 'lookup' || pdfProgress !== null;
