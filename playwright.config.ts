@@ -13,6 +13,16 @@ export default defineConfig({
   projects: [
     { name: 'page-chromium', testDir: 'test/page' },
     { name: 'page-webkit', testDir: 'test/page' },
-    { name: 'flows', testDir: 'test/flows' },
+    { name: 'export', testDir: 'test/flows', testMatch: 'export.setup.ts', timeout: 900_000 },
+    {
+      name: 'flows',
+      testDir: 'test/flows',
+      dependencies: ['export'],
+      use: {
+        viewport: { width: 390, height: 844 },
+        actionTimeout: 30_000,
+        screenshot: 'only-on-failure',
+      },
+    },
   ],
 });
