@@ -1,82 +1,57 @@
-// A signature is a Bloom filter over the n-grams of a folded text. Every n-gram of a substring is
-// an n-gram of the text, so a signature that lacks one of a term's bits rules the text out. The
-// database stores signatures, so a change here needs a migration.
+// Layout of a signature, where a "letter" is a code unit modulo 31:
+//   word 0         bit `b`: letter `b` occurs; the last bit: some CJK character occurs
+//   word 1 + `a`   bit `b`: letter `b` follows letter `a`
+//   words 32-63    hashed trigrams
+// CJK text has too many characters for that, so its n-grams are hashed over words 1-63.
+export const SIGNATURE_WORD_COUNT = 64;
 
-/** A signature is ASCII: each character is `CHARACTER_BASE` plus six bits of the filter. */
-const BITS_PER_CHARACTER = 6;
-const CHARACTER_BASE = 0x40;
-/** Leaves about a quarter of the bits set, whatever the length of the text. */
-const HASHES_PER_CHARACTER = 3;
-/** Bounds the argument count of `String.fromCharCode`. Longer texts get a denser filter. */
-const MAX_SIGNATURE_LENGTH = 8192;
+const LETTER_COUNT = 31;
+const CJK_MASK = 1 << LETTER_COUNT;
+const FIRST_CJK_WORD = 1;
+const FIRST_TRIGRAM_WORD = 1 + LETTER_COUNT;
 
 const SPACE_CODE = 0x20;
 const FIRST_CJK_CODE = 0x2e80;
 
-/** Passes when `signature.charCodeAt(offset % signature.length) & mask` is not zero. */
-export interface SignatureProbe {
-  offset: number;
-  mask: number;
-}
-
-/** Returns a 30-bit hash of the n-gram that consists of `code` and the n-gram behind `hash`. */
-function extendHash(hash: number, code: number): number {
-  const product = Math.imul(hash ^ code, 0x9e3779b1);
-  return (product ^ (product >>> 15)) >>> 2;
+/** Sets one pseudo-random bit for `key`, in the words from `firstWord` on. */
+function setHashedBit(words: Int32Array, firstWord: number, key: number): void {
+  const hash = Math.imul(key, 0x9e3779b1);
+  const wordIndex = firstWord + ((hash >>> 16) % (SIGNATURE_WORD_COUNT - firstWord));
+  words[wordIndex]! |= 1 << (hash >>> 27);
 }
 
 /**
- * Hashes the bigrams and trigrams within each word. One CJK character can be a whole term, so it
- * has two hashes of its own in place of a trigram.
+ * Returns a Bloom filter over the n-grams of `foldedText`, as signed 32-bit words. No n-gram spans
+ * white space, so a text that contains some terms has every bit of `terms.join(' ')`. The database
+ * stores signatures, so a change here needs a migration.
  */
-function hashNgrams(foldedText: string): number[] {
-  const hashes: number[] = [];
-  let wordLength = 0;
-  let unigramHash = 0;
-  let bigramHash = 0;
+export function createSignature(foldedText: string): Int32Array {
+  const words = new Int32Array(SIGNATURE_WORD_COUNT);
+  // The two preceding code units, or 0 before the start of the word.
+  let previous = 0;
+  let beforePrevious = 0;
   for (let index = 0; index < foldedText.length; index++) {
     const code = foldedText.charCodeAt(index);
-    wordLength = code <= SPACE_CODE ? 0 : wordLength + 1;
-    const trigramHash = extendHash(bigramHash, code);
-    bigramHash = extendHash(unigramHash, code);
-    unigramHash = extendHash(0, code);
-    if (code >= FIRST_CJK_CODE) hashes.push(unigramHash, extendHash(unigramHash, 0));
-    else if (wordLength >= 3) hashes.push(trigramHash);
-    if (wordLength >= 2) hashes.push(bigramHash);
+    if (code <= SPACE_CODE) {
+      previous = beforePrevious = 0;
+      continue;
+    }
+    if (code >= FIRST_CJK_CODE) {
+      words[0]! |= CJK_MASK;
+      // One CJK character can be a whole term, so it gets two bits.
+      setHashedBit(words, FIRST_CJK_WORD, code);
+      setHashedBit(words, FIRST_CJK_WORD, code << 13);
+      if (previous) setHashedBit(words, FIRST_CJK_WORD, (previous << 13) ^ code);
+    } else {
+      const letterMask = 1 << (code % LETTER_COUNT);
+      words[0]! |= letterMask;
+      if (previous) words[1 + (previous % LETTER_COUNT)]! |= letterMask;
+      if (beforePrevious) {
+        setHashedBit(words, FIRST_TRIGRAM_WORD, (beforePrevious << 14) ^ (previous << 7) ^ code);
+      }
+    }
+    beforePrevious = previous;
+    previous = code;
   }
-  return hashes;
-}
-
-function getOffset(hash: number): number {
-  return Math.floor(hash / BITS_PER_CHARACTER);
-}
-
-function getMask(hash: number): number {
-  return 1 << (hash % BITS_PER_CHARACTER);
-}
-
-export function createSignature(foldedText: string): string {
-  const hashes = hashNgrams(foldedText);
-  const length = Math.min(
-    Math.floor(hashes.length / HASHES_PER_CHARACTER) + 1,
-    MAX_SIGNATURE_LENGTH,
-  );
-  const codes = new Array<number>(length).fill(CHARACTER_BASE);
-  for (const hash of hashes) {
-    const index = getOffset(hash) % length;
-    codes[index] = (codes[index] ?? CHARACTER_BASE) | getMask(hash);
-  }
-  return String.fromCharCode(...codes);
-}
-
-/**
- * Returns at most `maxCount` probes, spread over all of `terms`. The signature of a text that
- * contains every term passes every probe.
- */
-export function createProbes(terms: string[], maxCount: number): SignatureProbe[] {
-  const hashes = [...new Set(hashNgrams(terms.join(' ')))];
-  const stride = Math.ceil(hashes.length / maxCount);
-  return hashes
-    .filter((_hash, index) => index % stride === stride - 1)
-    .map((hash) => ({ offset: getOffset(hash), mask: getMask(hash) }));
+  return words;
 }

@@ -2,23 +2,39 @@ import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
 
 import type { BoundValues, Connection } from './connection';
 
-/** Statements stay prepared, which saves two native calls for each query. */
+const MAX_STATEMENT_COUNT = 128;
+
+/** Recently used statements stay prepared, which saves two native calls for each query. */
 export async function openExpoConnection(fileName: string): Promise<Connection> {
   const database = await openDatabaseAsync(fileName);
   const statements = new Map<string, SQLiteStatement>();
+
+  async function finalizeStatement(sql: string): Promise<void> {
+    const statement = statements.get(sql);
+    statements.delete(sql);
+    await statement?.finalizeAsync();
+  }
+
+  async function getStatement(sql: string): Promise<SQLiteStatement> {
+    const statement = statements.get(sql) ?? (await database.prepareAsync(sql));
+    // A Map iterates in insertion order, so its first key is the least recently used.
+    statements.delete(sql);
+    statements.set(sql, statement);
+    const [oldestSql] = statements.keys();
+    if (oldestSql && statements.size > MAX_STATEMENT_COUNT) await finalizeStatement(oldestSql);
+    return statement;
+  }
 
   async function runStatement<Result>(
     sql: string,
     getResult: (statement: SQLiteStatement) => Promise<Result>,
   ): Promise<Result> {
-    const statement = statements.get(sql) ?? (await database.prepareAsync(sql));
-    statements.set(sql, statement);
+    const statement = await getStatement(sql);
     try {
       return await getResult(statement);
     } catch (error) {
       // SQLite reports a statement's error a second time when it is reset or finalized.
-      statements.delete(sql);
-      await statement.finalizeAsync().catch(() => undefined);
+      await finalizeStatement(sql).catch(() => undefined);
       throw error;
     }
   }

@@ -1,11 +1,16 @@
 import type { Capture } from '../../../lib/models/capture';
 import { foldText } from '../../../lib/search/foldText';
 import { parseSearchTerms } from '../../../lib/search/searchTerms';
-import { createProbes, createSignature } from '../../../lib/search/signature';
+import { createSignature, SIGNATURE_WORD_COUNT } from '../../../lib/search/signature';
 import { sanitizeText } from './sanitizeText';
 import type { SqlClient, SqlParameters } from './sqlClient';
+import { WITH_BOUND_ROWS } from './statements';
 
-const MAX_PROBE_COUNT = 16;
+/** One column for each word, because SQLite tests an integer much faster than part of a BLOB. */
+export const SIGNATURE_COLUMNS = Array.from(
+  { length: SIGNATURE_WORD_COUNT },
+  (_item, index) => `word${index}`,
+);
 
 /** True when the `foldedText` column contains every string of the array bound to `$terms`. */
 export const CONTAINS_ALL_TERMS =
@@ -24,18 +29,18 @@ export async function indexCaptures(client: SqlClient, captures: Capture[]): Pro
      FROM json_each($texts) CROSS JOIN captures ON captures.id = value ->> 0`,
     { texts },
   );
-  // `substr` and `length` take constant time on a BLOB, and linear time on TEXT.
+  const words = SIGNATURE_COLUMNS.map((_column, index) => `value ->> ${index + 1}`);
   await client.execute(
-    `REPLACE INTO captureSignatures (captureSequence, signature)
-     SELECT sequence, CAST(value ->> 1 AS BLOB)
-     FROM json_each($signatures) CROSS JOIN captures ON captures.id = value ->> 0`,
-    { signatures: texts.map(([id, foldedText]) => [id, createSignature(foldedText)]) },
+    `${WITH_BOUND_ROWS}
+     REPLACE INTO captureSignatures (captureSequence, ${SIGNATURE_COLUMNS.join()})
+     SELECT sequence, ${words.join()} FROM boundRows CROSS JOIN captures ON id = value ->> 0`,
+    { rows: texts.map(([id, foldedText]) => [id, ...createSignature(foldedText)]) },
   );
 }
 
 /**
  * Returns the joins that restrict `captures` to the rows matching `searchText`. CROSS JOIN fixes
- * the join order, so a text is read only when its signature has passed every probe.
+ * the join order, so a text is read only when its signature has every bit of the terms' signature.
  */
 export function createSearchJoins(searchText: string): { sql: string; parameters: SqlParameters } {
   const terms = parseSearchTerms(sanitizeText(searchText));
@@ -43,12 +48,10 @@ export function createSearchJoins(searchText: string): { sql: string; parameters
 
   const parameters: SqlParameters = { terms };
   const conditions = ['captureSignatures.captureSequence = captures.sequence'];
-  for (const [index, { offset, mask }] of createProbes(terms, MAX_PROBE_COUNT).entries()) {
-    parameters[`offset${index}`] = offset;
+  for (const [index, mask] of createSignature(terms.join(' ')).entries()) {
+    if (mask === 0) continue;
     parameters[`mask${index}`] = mask;
-    conditions.push(
-      `unicode(substr(signature, $offset${index} % length(signature) + 1, 1)) & $mask${index}`,
-    );
+    conditions.push(`${SIGNATURE_COLUMNS[index]} & $mask${index} = $mask${index}`);
   }
   const sql = `
     CROSS JOIN captureSignatures ON ${conditions.join(' AND ')}

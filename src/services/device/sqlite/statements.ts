@@ -8,6 +8,13 @@ const BATCH_ROW_COUNT = 500;
 export const BOUND_IDS = '(SELECT value FROM json_each($ids))';
 
 /**
+ * Defines the table `boundRows` over the array bound to `$rows`. Each element is parsed once, not
+ * once for each `->>` that reads its `value`.
+ */
+export const WITH_BOUND_ROWS =
+  'WITH boundRows AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each($rows))';
+
+/**
  * Returns an expression for the new value of the timestamp `column`: `$now`, or one millisecond
  * after the old value if the clock is behind it. An edit is then always newer than what it replaced.
  */
@@ -30,12 +37,11 @@ export async function upsertRows<Row extends { id: string }>(
   const assignments = columns
     .filter((column) => column !== 'id')
     .map((column) => `${column} = excluded.${column}`);
-  // MATERIALIZED parses each row once instead of once for each column. Without the WHERE clause,
-  // SQLite reads ON as the start of a join constraint.
+  // Without the WHERE clause, SQLite reads ON as the start of a join constraint.
   await client.execute(
-    `WITH newRows AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each($rows))
+    `${WITH_BOUND_ROWS}
      INSERT INTO ${table} (${columns.join()})
-     SELECT ${values.join()} FROM newRows WHERE true
+     SELECT ${values.join()} FROM boundRows WHERE true
      ON CONFLICT (id) DO UPDATE SET ${assignments.join()}`,
     { rows: rows.map((row) => columns.map((column) => row[column])) },
   );

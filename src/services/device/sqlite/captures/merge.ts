@@ -1,6 +1,6 @@
 import type { Capture } from '../../../../lib/models/capture';
 import type { Transaction } from '../database';
-import { linkSavedCopies } from '../savedCopies/rows';
+import { linkSavedCopies } from '../savedCopies/resolve';
 import { indexCaptures } from '../search';
 import { BOUND_IDS } from '../statements';
 import { storeCaptures } from './store';
@@ -22,14 +22,14 @@ export async function mergeCaptures(
   const localById = new Map(localRows.map((row) => [row.id, row]));
 
   const newerById = new Map<string, Capture>();
-  const missingLinks: { captureId: string; savedCopyId: string }[] = [];
+  const missingLinks = new Map<string, string>();
   for (const record of records) {
     const current = newerById.get(record.id) ?? localById.get(record.id);
     if (!current || record.updatedAt > current.updatedAt) {
       const savedCopyId = record.savedCopyId ?? current?.savedCopyId ?? null;
       newerById.set(record.id, { ...record, savedCopyId });
     } else if (current.savedCopyId === null && record.savedCopyId !== null) {
-      missingLinks.push({ captureId: record.id, savedCopyId: record.savedCopyId });
+      missingLinks.set(record.id, record.savedCopyId);
     }
   }
 

@@ -3,7 +3,7 @@ import type { Source } from '../../../../lib/models/source';
 import { getPageKey, normalizeUrl, removeFragment } from '../../../../lib/urls';
 import type { Transaction } from '../database';
 import { resolveSavedCopies } from '../savedCopies/resolve';
-import { storeSources } from '../sources/rows';
+import { storeSources, type KeyedSource } from '../sources/rows';
 import { BOUND_SCOPED_KEYS, createScopedKey, upsertRows } from '../statements';
 import { compactAnchor, STORED_CAPTURE_COLUMNS } from './rows';
 
@@ -18,7 +18,8 @@ interface PageKeys {
 
 function parsePageKeys(url: string): PageKeys {
   const pageKey = getPageKey(url);
-  const normalizedUrl = normalizeUrl(url);
+  // The two differ only in the query, so most URLs need no second parse.
+  const normalizedUrl = url.includes('?') ? normalizeUrl(url) : pageKey;
   return { pageKey, urlVariant: normalizedUrl === pageKey ? '' : normalizedUrl };
 }
 
@@ -56,7 +57,7 @@ async function resolveSources(
     const keys = keysByUrl.get(capture.pageUrl) ?? parsePageKeys(capture.pageUrl);
     keysByUrl.set(capture.pageUrl, keys);
     const sourceKey = createScopedKey(capture.workspaceId, keys.pageKey);
-    return { capture, sourceKey, urlVariant: keys.urlVariant };
+    return { capture, sourceKey, ...keys };
   });
 
   const rows = await transaction.selectRows<Record<'id' | 'workspaceId' | 'pageKey', string>>(
@@ -68,13 +69,13 @@ async function resolveSources(
     rows.map((row) => [createScopedKey(row.workspaceId, row.pageKey), row.id]),
   );
 
-  const newSources: Source[] = [];
-  const resolvedCaptures = keyedCaptures.map(({ capture, sourceKey, urlVariant }) => {
+  const newSources: KeyedSource[] = [];
+  const resolvedCaptures = keyedCaptures.map(({ capture, sourceKey, pageKey, urlVariant }) => {
     let sourceId = sourceIds.get(sourceKey);
     if (sourceId === undefined) {
       sourceId = transaction.createId();
       sourceIds.set(sourceKey, sourceId);
-      newSources.push(createSource(sourceId, capture));
+      newSources.push({ ...createSource(sourceId, capture), pageKey });
     }
     return { ...capture, sourceId, urlVariant };
   });

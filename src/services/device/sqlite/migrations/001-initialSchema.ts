@@ -86,7 +86,7 @@ CREATE TABLE captureTexts (
 
 CREATE TABLE captureSignatures (
   captureSequence INTEGER PRIMARY KEY REFERENCES captures (sequence) ON DELETE CASCADE,
-  signature BLOB NOT NULL
+  ${Array.from({ length: 64 }, (_item, index) => `word${index} INTEGER NOT NULL`).join(', ')}
 ) STRICT;
 
 CREATE TABLE drafts (

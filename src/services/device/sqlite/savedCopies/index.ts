@@ -4,14 +4,15 @@ import type { SavedCopyRepository, SavedCopyUsage } from '../../../repository/so
 import type { Database, Transaction } from '../database';
 import { deleteOrphans } from '../orphans';
 import { selectValues } from '../statements';
-import { insertSavedCopies, linkSavedCopies, SELECT_SAVED_COPIES } from './rows';
+import { linkSavedCopies } from './resolve';
+import { insertSavedCopies, SELECT_SAVED_COPIES } from './rows';
 
 function linkCaptures(
   transaction: Transaction,
   savedCopyId: string,
   captureIds: string[],
 ): Promise<void> {
-  const links = captureIds.map((captureId) => ({ captureId, savedCopyId }));
+  const links = new Map(captureIds.map((captureId) => [captureId, savedCopyId]));
   return linkSavedCopies(transaction, links);
 }
 

@@ -4,6 +4,8 @@ import type { Transaction } from '../database';
 import { BOUND_IDS, createScopedKey } from '../statements';
 import { insertSavedCopies, SELECT_SAVED_COPIES } from './rows';
 
+type CopyReference = Pick<Capture, 'id' | 'workspaceId' | 'savedCopyId'>;
+
 function getCopyKey({ workspaceId, fileId, url }: SavedCopy): string {
   return createScopedKey(workspaceId, `${fileId} ${url}`);
 }
@@ -12,10 +14,10 @@ function getCopyKey({ workspaceId, fileId, url }: SavedCopy): string {
  * Returns `captures` with each `savedCopyId` valid in the capture's own workspace. The id of a
  * missing copy becomes null. A copy from another workspace gets a row here that shares its file.
  */
-export async function resolveSavedCopies(
+export async function resolveSavedCopies<Item extends CopyReference>(
   transaction: Transaction,
-  captures: Capture[],
-): Promise<Capture[]> {
+  captures: Item[],
+): Promise<Item[]> {
   const ids = [...new Set(captures.flatMap((capture) => capture.savedCopyId ?? []))];
   if (ids.length === 0) return captures;
   const copies = await transaction.selectRows<SavedCopy>(
@@ -27,7 +29,7 @@ export async function resolveSavedCopies(
   const idsByKey = new Map(copies.map((copy) => [getCopyKey(copy), copy.id]));
   const newCopies: SavedCopy[] = [];
 
-  function resolveId({ savedCopyId, workspaceId }: Capture): string | null {
+  function resolveId({ savedCopyId, workspaceId }: Item): string | null {
     const copy = savedCopyId === null ? undefined : copiesById.get(savedCopyId);
     if (!copy) return null;
     if (copy.workspaceId === workspaceId) return copy.id;
@@ -44,4 +46,25 @@ export async function resolveSavedCopies(
   const resolved = captures.map((capture) => ({ ...capture, savedCopyId: resolveId(capture) }));
   await insertSavedCopies(transaction, newCopies);
   return resolved;
+}
+
+/** Sets `savedCopyId` on those captures that exist and have none. */
+export async function linkSavedCopies(
+  transaction: Transaction,
+  copyIdsByCaptureId: Map<string, string>,
+): Promise<void> {
+  if (copyIdsByCaptureId.size === 0) return;
+  const unlinkedCaptures = await transaction.selectRows<CopyReference>(
+    `SELECT captures.id AS id, workspaceId, value ->> 1 AS savedCopyId
+     FROM json_each($links) CROSS JOIN captures ON captures.id = value ->> 0
+     WHERE captures.savedCopyId IS NULL`,
+    { links: [...copyIdsByCaptureId] },
+  );
+  if (unlinkedCaptures.length === 0) return;
+  await transaction.execute(
+    `UPDATE captures SET savedCopyId = value ->> 'savedCopyId' FROM json_each($links)
+     WHERE captures.id = value ->> 'id'`,
+    { links: await resolveSavedCopies(transaction, unlinkedCaptures) },
+  );
+  transaction.markChanged('captures');
 }

@@ -39,18 +39,3 @@ export async function insertSavedCopies(
   await upsertRows(transaction, 'savedCopies', STORED_SAVED_COPY_COLUMNS, rows);
   if (rows.length > 0) transaction.markChanged('savedCopies');
 }
-
-/** Skips a link whose capture has a saved copy, or is not in the same workspace as the copy. */
-export async function linkSavedCopies(
-  transaction: Transaction,
-  links: { captureId: string; savedCopyId: string }[],
-): Promise<void> {
-  if (links.length === 0) return;
-  const changeCount = await transaction.execute(
-    `UPDATE captures SET savedCopyId = value ->> 'savedCopyId' FROM json_each($links)
-     WHERE captures.id = value ->> 'captureId' AND savedCopyId IS NULL
-       AND workspaceId = (SELECT workspaceId FROM savedCopies WHERE id = value ->> 'savedCopyId')`,
-    { links },
-  );
-  if (changeCount > 0) transaction.markChanged('captures');
-}

@@ -12,7 +12,6 @@ import {
   selectSources,
   SOURCE_COLUMNS,
   SOURCE_HAS_CAPTURES,
-  storeSources,
   type SourceRow,
 } from './rows';
 
@@ -30,11 +29,14 @@ async function updateSource(
 ): Promise<void> {
   const source = await selectSource(transaction, id);
   if (!source) throw new InvalidRecordError(`Source ${id} does not exist`);
-  await storeSources(transaction, [applyChanges(source)]);
+  const { metadata, hasPageMetadata, editedFields } = applyChanges(source);
   await transaction.execute(
-    `UPDATE sources SET updatedAt = ${advanceTimestamp('updatedAt')} WHERE id = $id`,
-    { id, now: transaction.now },
+    `UPDATE sources SET metadata = $metadata, hasPageMetadata = $hasPageMetadata,
+       editedFields = $editedFields, updatedAt = ${advanceTimestamp('updatedAt')}
+     WHERE id = $id`,
+    { id, metadata, hasPageMetadata, editedFields, now: transaction.now },
   );
+  transaction.markChanged('sources');
 }
 
 async function setCitationKeys(

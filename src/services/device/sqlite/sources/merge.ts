@@ -5,10 +5,14 @@ import { createIdAllocator } from '../idAllocator';
 import type { SqlClient } from '../sqlClient';
 import { BOUND_SCOPED_KEYS, createScopedKey } from '../statements';
 import { combineSources } from './metadata';
-import { selectSources, storeSources } from './rows';
+import { selectSources, storeSources, type KeyedSource } from './rows';
 
-function getSourceKey({ workspaceId, url }: Source): string {
-  return createScopedKey(workspaceId, getPageKey(url));
+function addPageKey(source: Source): KeyedSource {
+  return { ...source, pageKey: getPageKey(source.url) };
+}
+
+function getSourceKey({ workspaceId, pageKey }: KeyedSource): string {
+  return createScopedKey(workspaceId, pageKey);
 }
 
 function getScopedCitationKeys(sources: Source[]): string[] {
@@ -36,22 +40,25 @@ async function createCitationKeyAllocator(
 
 /** Matches `records` by workspace and page. A local source keeps its id and its citation key. */
 export async function mergeSources(transaction: Transaction, records: Source[]): Promise<void> {
-  const keyedRecords = records.map((record) => ({ record, key: getSourceKey(record) }));
+  const keyedRecords = records.map(addPageKey);
   const localSources = await selectSources(
     transaction,
     `(workspaceId, pageKey) IN ${BOUND_SCOPED_KEYS}`,
-    { keys: keyedRecords.map(({ key }) => key) },
+    { keys: keyedRecords.map(getSourceKey) },
   );
-  const localByKey = new Map(localSources.map((source) => [getSourceKey(source), source]));
+  const localByKey = new Map(
+    localSources.map(addPageKey).map((source) => [getSourceKey(source), source]),
+  );
   const allocateId = await createIdAllocator(transaction, 'sources', records);
   const allocateCitationKey = await createCitationKeyAllocator(transaction, records);
 
-  const mergedByKey = new Map<string, Source>();
-  for (const { record, key } of keyedRecords) {
+  const mergedByKey = new Map<string, KeyedSource>();
+  for (const record of keyedRecords) {
+    const key = getSourceKey(record);
     const local = mergedByKey.get(key) ?? localByKey.get(key);
     const merged = local ? combineSources(local, record) : { ...record, id: allocateId(record) };
     const citationKey = local?.citationKey ?? allocateCitationKey(record);
-    mergedByKey.set(key, { ...merged, citationKey });
+    mergedByKey.set(key, { ...merged, pageKey: record.pageKey, citationKey });
   }
   await storeSources(transaction, [...mergedByKey.values()]);
 }

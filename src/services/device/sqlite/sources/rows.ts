@@ -1,5 +1,4 @@
 import type { Source } from '../../../../lib/models/source';
-import { getPageKey } from '../../../../lib/urls';
 import type { Transaction } from '../database';
 import type { SqlClient, SqlParameters } from '../sqlClient';
 import { upsertRows } from '../statements';
@@ -52,9 +51,14 @@ export async function selectSources(
   return rows.map(parseSourceRow);
 }
 
-export async function storeSources(transaction: Transaction, sources: Source[]): Promise<void> {
+/** Parsing a URL is slow on Hermes, so the caller passes on the `pageKey` that it already has. */
+export type KeyedSource = Source & { pageKey: string };
+
+export async function storeSources(
+  transaction: Transaction,
+  sources: KeyedSource[],
+): Promise<void> {
   if (sources.length === 0) return;
-  const rows = sources.map((source) => ({ ...source, pageKey: getPageKey(source.url) }));
-  await upsertRows(transaction, 'sources', STORED_SOURCE_COLUMNS, rows);
+  await upsertRows(transaction, 'sources', STORED_SOURCE_COLUMNS, sources);
   transaction.markChanged('sources');
 }

@@ -4,6 +4,7 @@ import { InvalidRecordError } from '../../../repository/errors';
 import { STORED_CAPTURE_COLUMNS } from '../captures/rows';
 import type { Transaction } from '../database';
 import { STORED_SAVED_COPY_COLUMNS } from '../savedCopies/rows';
+import { SIGNATURE_COLUMNS } from '../search';
 import { STORED_SOURCE_COLUMNS } from '../sources/rows';
 import { BOUND_IDS, selectSequenceBatches } from '../statements';
 import { STORED_TRAIL_COLUMNS } from '../trail/rows';
@@ -22,7 +23,10 @@ const COPIED_TABLES: CopiedTable[] = [
   { table: 'captures', columns: STORED_CAPTURE_COLUMNS },
 ];
 
-const SEARCH_COLUMN_BY_TABLE = { captureTexts: 'foldedText', captureSignatures: 'signature' };
+const SEARCH_TABLES: CopiedTable[] = [
+  { table: 'captureTexts', columns: ['foldedText'] },
+  { table: 'captureSignatures', columns: SIGNATURE_COLUMNS },
+];
 
 const CREATE_ID_MAP = `CREATE TEMP TABLE idMap (
   tableName TEXT, oldId TEXT, newId TEXT, PRIMARY KEY (oldId, tableName)
@@ -36,10 +40,10 @@ function getCopyExpression(table: string, column: string): string {
 }
 
 async function copySearchIndex(transaction: Transaction, sequences: number[]): Promise<void> {
-  for (const [table, column] of Object.entries(SEARCH_COLUMN_BY_TABLE)) {
+  for (const { table, columns } of SEARCH_TABLES) {
     await transaction.execute(
-      `INSERT INTO ${table} (captureSequence, ${column})
-       SELECT copy.sequence, ${column} FROM captures AS original
+      `INSERT INTO ${table} (captureSequence, ${columns.join()})
+       SELECT copy.sequence, ${columns.join()} FROM captures AS original
        JOIN idMap ON oldId = original.id AND tableName = 'captures'
        JOIN captures AS copy ON copy.id = newId
        JOIN ${table} ON captureSequence = original.sequence
