@@ -49,8 +49,10 @@ function getText(...values: unknown[]): string {
 
 function parseScript(script: Element): unknown {
   try {
-    // Unescaped line breaks inside strings are a common template error.
-    return JSON.parse(script.textContent.replace(/[\n\r\t]/g, ' '));
+    // Templates often add a CDATA wrapper, or leave line breaks in strings unescaped.
+    return JSON.parse(
+      script.textContent.replace(/[\n\r\t]|(?:\/\/ ?)?(?:<!\[CDATA\[|\]\]>)/g, ' '),
+    );
   } catch {
     return null;
   }

@@ -23,18 +23,17 @@ function normalizeTagName(name: string): string {
 export function readMetaTags(): MetaTags {
   const valuesByName = new Map<string, string[]>();
   for (const element of document.querySelectorAll('meta')) {
-    const value = cleanValue(element.content);
-    if (!value) continue;
     const names = [element.name, element.getAttribute('property') ?? ''].map(normalizeTagName);
     for (const name of new Set(names)) {
       const values = valuesByName.get(name) ?? [];
-      values.push(value);
+      values.push(element.content);
       valuesByName.set(name, values);
     }
   }
 
   function listValues(...names: string[]): string[] {
-    return names.map((name) => valuesByName.get(name)).find(Boolean) ?? [];
+    const valueLists = names.map((name) => valuesByName.get(name)?.map(cleanValue).filter(Boolean));
+    return valueLists.find((values) => values?.length) ?? [];
   }
   return {
     listValues,

@@ -40,7 +40,9 @@ export function readFormatting(
   const tagName = getTagName(element.localName, display, isBlock);
 
   const styleTagNames = [];
-  const scriptPosition = isBlock ? null : getScriptPosition(element, style, parentStyle);
+  const isShifted =
+    !isBlock && (style.verticalAlign !== 'baseline' || style.position === 'relative');
+  const scriptPosition = isShifted && getScriptPosition(element, style, parentStyle);
   if (scriptPosition) styleTagNames.push(scriptPosition === 'super' ? 'sup' : 'sub');
   if (style.textDecorationLine.includes('line-through')) styleTagNames.push('s');
   return { isBlock, tagName, innerTagNames: styleTagNames.filter((name) => name !== tagName) };

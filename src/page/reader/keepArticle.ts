@@ -1,7 +1,7 @@
-import { Readability } from '@mozilla/readability';
-
+import { findArticleLeaves } from './findArticle';
 import {
   hasVisibleText,
+  isIndivisible,
   keepNode,
   keepSubtree,
   type Snapshot,
@@ -13,56 +13,8 @@ import {
 const MIN_ARTICLE_LENGTH = 500;
 const MIN_ARTICLE_FRACTION = 0.15;
 
-const SCORED_ATTRIBUTE_NAMES = ['class', 'id', 'role'];
-
-/** Elements that mislead when a part is missing: a sentence, a numbered item, a table row. */
-const INDIVISIBLE_TAG_PATTERN = /^(?:p|h[1-6]|ol|dl|table|pre|blockquote|figure)$/;
 const PERIPHERAL_SELECTOR =
   'nav,aside,footer,form,[role=navigation],[role=complementary],[role=dialog]';
-
-/** Builds the least that Readability needs for scoring: blocks, links and text. */
-function buildOutline(root: SnapshotElement): {
-  outline: Document;
-  leavesByNode: Map<Node, SnapshotLeaf>;
-} {
-  const outline = document.implementation.createHTMLDocument();
-  const leavesByNode = new Map<Node, SnapshotLeaf>();
-
-  function appendChildren(target: Element, { children }: SnapshotElement): void {
-    for (const child of children) {
-      if (child.kind !== 'element') {
-        if (!hasVisibleText(child)) continue;
-        leavesByNode.set(target.appendChild(outline.createTextNode(child.text)), child);
-      } else if (child.isBlock) {
-        const block = target.appendChild(outline.createElement(child.tagName));
-        for (const name of SCORED_ATTRIBUTE_NAMES) {
-          const value = child.source?.getAttribute(name);
-          if (value) block.setAttribute(name, value);
-        }
-        appendChildren(block, child);
-      } else {
-        const isLink = child.tagName === 'a';
-        appendChildren(isLink ? target.appendChild(outline.createElement('a')) : target, child);
-      }
-    }
-  }
-
-  appendChildren(outline.body, root);
-  return { outline, leavesByNode };
-}
-
-function findArticleLeaves(root: SnapshotElement): SnapshotLeaf[] {
-  const { outline, leavesByNode } = buildOutline(root);
-  try {
-    // Readability retries a result below `charThreshold` by assigning to `innerHTML`, which loses
-    // the identity of the text nodes and throws under Trusted Types.
-    const options = { charThreshold: 1, keepClasses: true, serializer: (node: Node) => node };
-    const content = new Readability(outline, options).parse()?.content;
-    return [...leavesByNode].filter(([node]) => content?.contains(node)).map(([, leaf]) => leaf);
-  } catch {
-    return [];
-  }
-}
 
 function sumTextLengths(leaves: SnapshotLeaf[]): number {
   return leaves.reduce((total, { text }) => total + text.length, 0);
@@ -72,7 +24,8 @@ function sumTextLengths(leaves: SnapshotLeaf[]): number {
 function restoreContent(element: SnapshotElement, isInsideArticle: boolean): void {
   const { tagName, isKept, isBlock, source, children } = element;
   if (!isKept && (!isInsideArticle || (isBlock && source?.matches(PERIPHERAL_SELECTOR)))) return;
-  if (INDIVISIBLE_TAG_PATTERN.test(tagName)) return keepSubtree(element);
+  // A list that Readability dropped is usually a menu.
+  if (isIndivisible(element) && (isKept || tagName !== 'ul')) return keepSubtree(element);
 
   const isArticle = isInsideArticle || tagName === 'article' || tagName === 'main';
   for (const child of children) {

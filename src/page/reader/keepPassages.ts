@@ -1,10 +1,11 @@
+import { containsPassage } from '../../lib/savedCopies/passageText';
 import type { TextAnchor } from '../../protocol/anchor';
-import { buildDomIndex } from '../anchoring/domIndex';
-import { getRangeSpan } from '../anchoring/domRanges';
 import { locateAnchors } from '../anchoring/locateAnchors';
 import { createTextIndex, findLowerBound, type TextSpan } from '../anchoring/textIndex';
-import { findMarkedRange, findMarkers, getMarkerIds } from './passageMarkers';
+import { getMarkerIds } from './passageMarkers';
 import { hasVisibleText, keepSubtree, type SnapshotLeaf, type SnapshotNode } from './snapshot';
+
+const OBJECT_REPLACEMENT_CHARACTER = '\ufffc';
 
 /** Anchors include neither image descriptions nor ruby readings. */
 function isAnchoredText({ kind, parent }: SnapshotLeaf): boolean {
@@ -18,12 +19,7 @@ function findOmittedRegion(leaf: SnapshotLeaf): SnapshotNode {
   return region;
 }
 
-/** Keeps and marks each passage. Returns the anchors whose text is not on screen. */
-export async function keepPassages(
-  allLeaves: SnapshotLeaf[],
-  anchors: TextAnchor[],
-): Promise<TextAnchor[]> {
-  const leaves = allLeaves.filter(isAnchoredText);
+async function markPassages(leaves: SnapshotLeaf[], anchors: TextAnchor[]): Promise<TextAnchor[]> {
   let text = '';
   const leafEnds = leaves.map((leaf) => (text += leaf.text).length);
 
@@ -59,23 +55,20 @@ export async function keepPassages(
   return absentAnchors;
 }
 
-/** Without needless markers, copies of an unchanged page are identical and are stored once. */
-export async function removeRedundantMarkers(
-  content: Element,
+/**
+ * Keeps and marks each passage that the kept text does not already contain. Returns the anchors
+ * whose text is not on screen.
+ */
+export async function keepPassages(
+  allLeaves: SnapshotLeaf[],
   anchors: TextAnchor[],
-): Promise<void> {
-  const textIndex = await buildDomIndex(content);
-  const matches = await locateAnchors(textIndex, anchors);
-  for (const [index, anchor] of anchors.entries()) {
-    const match = matches[index];
-    const range = findMarkedRange(content, anchor);
-    if (
-      match &&
-      !match.isChanged &&
-      range &&
-      getRangeSpan(textIndex, range)?.start === match.start
-    ) {
-      findMarkers(content, anchor).forEach((marker) => marker.remove());
-    }
-  }
+): Promise<TextAnchor[]> {
+  const leaves = allLeaves.filter(isAnchoredText);
+  // The text of a formula differs between the page and the copy, so it must match no anchor.
+  const keptText = leaves
+    .filter(({ isKept, kind }) => isKept && kind !== 'hidden')
+    .map(({ kind, text }) => (kind === 'formula' ? OBJECT_REPLACEMENT_CHARACTER : text))
+    .join('');
+  const unmatchedAnchors = anchors.filter((anchor) => !containsPassage(keptText, anchor));
+  return unmatchedAnchors.length > 0 ? markPassages(leaves, unmatchedAnchors) : [];
 }

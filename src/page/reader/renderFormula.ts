@@ -1,28 +1,29 @@
 import { readFormula } from '../selection/formulas';
-import { MATHML_ATTRIBUTE_NAMES } from './sanitizeCopy';
+import { escapeText, renderTag, type Attribute } from './markup';
+import { MATHML_ATTRIBUTE_NAMES, MATHML_TAG_NAMES } from './sanitizeCopy';
 
-const MATHML_NAMESPACE = 'http://www.w3.org/1998/Math/MathML';
+function renderMathElement(element: Element): string {
+  const { localName } = element;
+  if (localName.startsWith('annotation')) return '';
+  const attributes = element
+    .getAttributeNames()
+    .filter((name) => MATHML_ATTRIBUTE_NAMES.has(name))
+    .map((name): Attribute => [name, element.getAttribute(name) ?? '']);
 
-function copyMathElement(source: Element, output: Document): Element {
-  const element = output.createElementNS(MATHML_NAMESPACE, source.localName);
-  for (const name of source.getAttributeNames()) {
-    if (MATHML_ATTRIBUTE_NAMES.has(name))
-      element.setAttribute(name, source.getAttribute(name) ?? '');
+  let content = element.firstElementChild
+    ? ''
+    : escapeText(element.textContent.replace(/[ \t\n]+/g, ' '));
+  for (let child = element.firstElementChild; child; child = child.nextElementSibling) {
+    content += renderMathElement(child);
   }
-  if (!source.firstElementChild) element.textContent = source.textContent;
-  for (let child = source.firstElementChild; child; child = child.nextElementSibling) {
-    if (!child.localName.startsWith('annotation')) element.append(copyMathElement(child, output));
-  }
-  return element;
+  return renderTag(MATHML_TAG_NAMES.has(localName) ? localName : 'mrow', attributes, content);
 }
 
 /**
  * Returns the formula that `source` draws as MathML, which needs no font or style sheet of the
  * page's, or else as its TeX source.
  */
-export function renderFormula(source: Element, output: Document): Node {
+export function renderFormula(source: Element): string {
   const math = source.localName === 'math' ? source : source.querySelector('math');
-  return math
-    ? copyMathElement(math, output)
-    : output.createTextNode(readFormula(source) ?? source.textContent);
+  return math ? renderMathElement(math) : escapeText(readFormula(source) ?? source.textContent);
 }

@@ -1,47 +1,39 @@
+import { escapeText, renderMarker, renderTag } from './markup';
 import { renderFormula } from './renderFormula';
 import type { SnapshotLeaf } from './snapshot';
 
-export function renderMarker(id: string, output: Document): Element {
-  return Object.assign(output.createElement('span'), { id });
-}
-
-function renderText({ text, markers = [] }: SnapshotLeaf, output: Document): (Node | string)[] {
-  const parts: (Node | string)[] = [];
+function renderText({ text, markers }: SnapshotLeaf): string {
+  let html = '';
   let start = 0;
-  for (const { id, offset } of markers.sort((first, second) => first.offset - second.offset)) {
-    parts.push(text.slice(start, offset), renderMarker(id, output));
-    start = offset;
-  }
-  return [...parts, text.slice(start)];
+  markers
+    ?.sort((first, second) => first.offset - second.offset)
+    .forEach(({ id, offset }) => {
+      html += escapeText(text.slice(start, offset)) + renderMarker(id);
+      start = offset;
+    });
+  return html + escapeText(text.slice(start));
 }
 
 /** A passage that starts or ends within a formula includes all of it. */
-function renderMarkedFormula({ source, markers = [] }: SnapshotLeaf, output: Document): Node[] {
-  const parts = [renderFormula(source, output)];
-  for (const { id, isEnd } of markers) {
-    if (isEnd) parts.push(renderMarker(id, output));
-    else parts.unshift(renderMarker(id, output));
-  }
-  return parts;
+function renderMarkedFormula({ source, markers = [] }: SnapshotLeaf): string {
+  return markers.reduce(
+    (html, { id, isEnd }) => (isEnd ? html + renderMarker(id) : renderMarker(id) + html),
+    renderFormula(source),
+  );
 }
 
-function appendSpan(target: Element, attributeName: string, value: string): Element {
-  const span = target.appendChild(target.ownerDocument.createElement('span'));
-  span.setAttribute(attributeName, value);
-  return span;
-}
-
-export function appendLeaf(target: Element, leaf: SnapshotLeaf): void {
-  const output = target.ownerDocument;
+export function renderLeaf(leaf: SnapshotLeaf): string {
   switch (leaf.kind) {
     case 'text':
-      return target.append(...renderText(leaf, output));
+      return renderText(leaf);
     case 'lines':
-      return appendSpan(target, 'data-lines', '').append(...renderText(leaf, output));
+      return renderTag('span', [['data-lines', '']], renderText(leaf));
     case 'formula':
-      return target.append(...renderMarkedFormula(leaf, output));
+      return renderMarkedFormula(leaf);
     case 'image':
       // An attribute keeps the description out of the copy's text, and so out of quotes.
-      appendSpan(target, 'data-alt', leaf.text);
+      return renderTag('span', [['data-alt', leaf.text]]);
+    case 'hidden':
+      return '';
   }
 }

@@ -1,6 +1,7 @@
 import { removeFragment } from '../../lib/urls';
-import { appendLeaf } from './renderLeaf';
-import { HTML_ATTRIBUTE_NAMES } from './sanitizeCopy';
+import { renderTag, type Attribute } from './markup';
+import { renderLeaf } from './renderLeaf';
+import { HTML_ATTRIBUTE_NAMES, isSafeAttribute } from './sanitizeCopy';
 import { hasVisibleText, type SnapshotElement, type SnapshotNode } from './snapshot';
 
 const LIST_TYPES: Record<string, string> = {
@@ -19,57 +20,60 @@ function isSeparator(node: SnapshotNode): boolean {
   return node.tagName === 'hr' || (!node.isBlock && node.children.every(isSeparator));
 }
 
-/** Returns an absolute URL, or only the fragment for a link within the page. */
-function getLinkTarget(link: Element): string {
-  const { href, hash } = link as HTMLAnchorElement;
-  if (typeof href !== 'string') return '';
-  return hash && removeFragment(href) === removeFragment(location.href) ? hash : href;
-}
-
-/** Returns the kept nodes of `root` as children of a new element of `output`. */
-export function renderSnapshot(root: SnapshotElement, output: Document): Element {
+/** Returns the kept nodes of `root`, followed by `appendixHtml`, as one element. */
+export function renderSnapshot(root: SnapshotElement, appendixHtml: string): string {
+  const pageUrl = removeFragment(location.href);
   const linkedIds = new Set(
     [...document.querySelectorAll('a[href*="#"]')].map(
       (link) => link.getAttribute('href')?.split('#')[1],
     ),
   );
 
-  function listAttributes({ tagName, source }: SnapshotElement): [name: string, value: string][] {
+  /** Returns an absolute URL, or only the fragment for a link within the page. */
+  function getLinkTarget({ href }: HTMLAnchorElement | SVGAElement): string | null {
+    if (typeof href !== 'string') return null;
+    return href.startsWith(`${pageUrl}#`) ? href.slice(pageUrl.length) : href;
+  }
+
+  function getKeptValue(source: Element, tagName: string, name: string): string | null {
+    if (name === 'href' && tagName === 'a') return getLinkTarget(source as HTMLAnchorElement);
+    const isKept =
+      HTML_ATTRIBUTE_NAMES.has(name) ||
+      (name === 'value' && tagName === 'li') ||
+      (name === 'id' && linkedIds.has(source.id));
+    return isKept ? source.getAttribute(name) : null;
+  }
+
+  function listAttributes({ tagName, source }: SnapshotElement): Attribute[] {
     if (!source) return [];
-    const attributes: [string, string][] = [];
+    const attributes: Attribute[] = [];
     for (const name of source.getAttributeNames()) {
-      const isKept =
-        HTML_ATTRIBUTE_NAMES.has(name) ||
-        (name === 'value' && tagName === 'li') ||
-        (name === 'id' && linkedIds.has(source.id));
-      if (isKept) attributes.push([name, source.getAttribute(name) ?? '']);
+      const value = getKeptValue(source, tagName, name);
+      if (value && isSafeAttribute(tagName, name, value)) attributes.push([name, value]);
     }
-    if (tagName === 'a') attributes.push(['href', getLinkTarget(source)]);
-    if (tagName === 'ol' || tagName === 'ul') {
-      attributes.push(['type', LIST_TYPES[getComputedStyle(source).listStyleType] ?? '']);
-    }
-    return attributes.filter(([, value]) => value);
+    const listType =
+      (tagName === 'ol' || tagName === 'ul') && LIST_TYPES[getComputedStyle(source).listStyleType];
+    if (listType) attributes.push(['type', listType]);
+    return attributes;
   }
 
-  function appendElement(target: Element, node: SnapshotElement): void {
+  function renderNode(node: SnapshotNode): string {
+    if (!node.isKept && !isSeparator(node)) return ' ';
+    if (node.kind !== 'element') return renderLeaf(node);
     const attributes = listAttributes(node);
-    if (node.tagName === 'span' && attributes.length === 0) return appendChildren(target, node);
-    const element = target.appendChild(output.createElement(node.tagName));
-    for (const [name, value] of attributes) element.setAttribute(name, value);
-    appendChildren(element, node);
+    const content = renderChildren(node);
+    return node.tagName === 'span' && attributes.length === 0
+      ? content
+      : renderTag(node.tagName, attributes, content);
   }
 
-  function appendChildren(target: Element, { children }: SnapshotElement): void {
-    for (const child of children) {
-      if (!child.isKept && !isSeparator(child)) target.append(' ');
-      else if (child.kind === 'element') appendElement(target, child);
-      else appendLeaf(target, child);
-    }
+  function renderChildren({ children }: SnapshotElement): string {
+    return children.reduce((html, child) => html + renderNode(child), '');
   }
 
-  const container = output.createElement('div');
-  container.lang = document.documentElement.lang;
-  container.dir = getComputedStyle(document.body).direction;
-  appendChildren(container, root);
-  return container;
+  const rootAttributes: Attribute[] = [
+    ['lang', document.documentElement.lang],
+    ['dir', getComputedStyle(document.body).direction],
+  ];
+  return renderTag('div', rootAttributes, renderChildren(root) + appendixHtml);
 }

@@ -1,4 +1,4 @@
-import DOMPurify, { type Config } from 'dompurify';
+import DOMPurify from 'dompurify';
 
 /** HTML elements that a copy keeps. None of them loads a resource or takes input. */
 export const HTML_TAG_NAMES = new Set(
@@ -7,10 +7,11 @@ export const HTML_TAG_NAMES = new Set(
   small span strong sub sup table tbody td tfoot th thead tr u ul var`.split(/\s+/),
 );
 
-const MATHML_TAG_NAMES =
-  `math menclose merror mfenced mfrac mi mlabeledtr mmultiscripts mn mo mover mpadded
-  mphantom mprescripts mroot mrow ms mspace msqrt mstyle msub msubsup msup mtable mtd mtext mtr
-  munder munderover none semantics`.split(/\s+/);
+export const MATHML_TAG_NAMES = new Set(
+  `math menclose merror mfenced mfrac mi mlabeledtr mmultiscripts mn mo mover mpadded mphantom
+  mprescripts mroot mrow ms mspace msqrt mstyle msub msubsup msup mtable mtd mtext mtr munder
+  munderover none semantics`.split(/\s+/),
+);
 
 export const HTML_ATTRIBUTE_NAMES = new Set(
   'colspan dir lang reversed rowspan scope start'.split(' '),
@@ -21,7 +22,7 @@ export const MATHML_ATTRIBUTE_NAMES = new Set(
   rowspan stretchy width`.split(/\s+/),
 );
 
-const CONFIG: Config = {
+DOMPurify.setConfig({
   ALLOWED_TAGS: [...HTML_TAG_NAMES, ...MATHML_TAG_NAMES],
   ALLOWED_ATTR: [
     ...HTML_ATTRIBUTE_NAMES,
@@ -32,13 +33,18 @@ const CONFIG: Config = {
   ALLOW_DATA_ATTR: false,
   // Creating a policy would violate, and be reported under, a page's `trusted-types` directive.
   TRUSTED_TYPES_POLICY: null,
-};
+  RETURN_DOM_FRAGMENT: true,
+});
 
-/** Sanitises without parsing HTML, which a page that enforces Trusted Types forbids. */
-export function sanitizeElement(element: Element): void {
-  DOMPurify.sanitize(element, { ...CONFIG, IN_PLACE: true });
+/**
+ * Checks a value as a copy is written. `sanitizeHtml` cannot be used then: it parses HTML, which a
+ * page that enforces Trusted Types forbids.
+ */
+export function isSafeAttribute(tagName: string, name: string, value: string): boolean {
+  return DOMPurify.isValidAttribute(tagName, name, value);
 }
 
 export function sanitizeHtml(html: string): DocumentFragment | null {
-  return DOMPurify.sanitize(html, { ...CONFIG, RETURN_DOM_FRAGMENT: true });
+  // `setConfig` takes precedence; this option only selects the return type.
+  return DOMPurify.sanitize(html, { RETURN_DOM_FRAGMENT: true });
 }

@@ -55,3 +55,8 @@ export function keepSubtree(node: SnapshotNode): void {
 export function hasVisibleText(leaf: SnapshotLeaf): boolean {
   return leaf.kind !== 'hidden' && /\S/.test(leaf.text);
 }
+
+/** True for an element that misleads when a part is missing: a sentence, an item or a table row. */
+export function isIndivisible({ tagName }: SnapshotElement): boolean {
+  return /^(?:p|h[1-6]|[oud]l|table|pre|blockquote|figure)$/.test(tagName);
+}

@@ -12,6 +12,8 @@ const SKIPPED_TAG_NAMES = new Set(
 interface StyledElement {
   source: Element;
   style: CSSStyleDeclaration;
+  /** Read once, for the first of the element's text nodes. */
+  hasHiddenText?: boolean;
 }
 
 /** A rich text editor holds what the user typed, like a form field. */
@@ -22,6 +24,14 @@ function isEditor(element: Element): boolean {
 /** A line break stays one, because between CJK characters it is not drawn as a space. */
 function collapseSpace(whitespace: string): string {
   return whitespace.includes('\n') ? '\n' : ' ';
+}
+
+/** Following siblings is several times faster than iterating over `childNodes`. */
+function listChildren(element: Element): Iterable<Node> {
+  if (element.shadowRoot || element.localName === 'slot') return listFlatChildren(element);
+  const children = [];
+  for (let child = element.firstChild; child; child = child.nextSibling) children.push(child);
+  return children;
 }
 
 function addElement(
@@ -58,8 +68,10 @@ export function takeSnapshot(): Snapshot {
     leaves.push(leaf);
   }
 
-  function readText(parent: SnapshotElement, { source, style }: StyledElement, text: string): void {
-    if (/\S/.test(text) && isTextHidden(style)) addLeaf(parent, source, 'hidden', text);
+  function readText(parent: SnapshotElement, styled: StyledElement, text: string): void {
+    const { source, style } = styled;
+    const isHidden = /\S/.test(text) && (styled.hasHiddenText ??= isTextHidden(style));
+    if (isHidden) addLeaf(parent, source, 'hidden', text);
     else if (!/[\n\t]| {2}/.test(text)) addLeaf(parent, source, 'text', text);
     else if (/^(?:pre|break-spaces)/.test(style.whiteSpace)) addLeaf(parent, source, 'lines', text);
     else addLeaf(parent, source, 'text', text.replace(/[ \t\r\n]{2,}/g, collapseSpace));
@@ -67,7 +79,7 @@ export function takeSnapshot(): Snapshot {
 
   function readChildren(parent: SnapshotElement, styled: StyledElement): void {
     const { source, style } = styled;
-    for (const child of listFlatChildren(source)) {
+    for (const child of listChildren(source)) {
       if (isCollapsedDetail(child, source))
         addLeaf(parent, source, 'hidden', child.textContent ?? '');
       else if (isText(child)) readText(parent, styled, child.data);

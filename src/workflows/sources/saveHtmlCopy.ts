@@ -1,7 +1,7 @@
 import type { Capture } from '../../lib/models/capture';
 import type { SavedCopy } from '../../lib/models/savedCopy';
 import type { PageConnection } from '../../lib/pageChannel/connection';
-import { containsPassage } from '../../lib/savedCopies/passageText';
+import { containsPassage, extractCopyText } from '../../lib/savedCopies/passageText';
 import type { TextAnchor } from '../../protocol/anchor';
 import { readCopyHtml, storeCopy, type CopyServices } from './copyFiles';
 
@@ -37,7 +37,7 @@ export async function saveHtmlCopy(
 ): Promise<void> {
   const anchor = capture.anchor ?? { exact: capture.quote, prefix: '', suffix: '' };
   const copyWithPassage = await findCopy(services, capture, (html) =>
-    containsPassage(html, anchor),
+    containsPassage(extractCopyText(html), anchor),
   );
   if (copyWithPassage) return services.repository.linkSavedCopy(copyWithPassage.id, [capture.id]);
 

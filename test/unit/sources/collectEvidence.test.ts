@@ -67,7 +67,7 @@ describe('metadata', () => {
 });
 
 describe('a web page', () => {
-  const HTML = '<p>Rates <b>fell</b>.</p><p>R&amp;D&nbsp;rose.</p>';
+  const HTML = '<p>Rates <b>fell</b>.</p><p>R&amp;D\nrose.</p>';
 
   test('is not asked again for a quote that its copy contains', async () => {
     await captureQuote(createPage(HTML), 'Rates fell.');

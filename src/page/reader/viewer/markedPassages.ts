@@ -8,7 +8,7 @@ import { findMarkedRange } from '../passageMarkers';
 
 /** Replaces the anchor of a marked passage with one made from the copy's own text. */
 async function translatePassage<Item extends Passage>(passage: Item): Promise<Item> {
-  const range = findMarkedRange(document, passage.anchor);
+  const range = findMarkedRange(passage.anchor);
   const anchor = range && (await describeRange(range));
   return anchor ? { ...passage, anchor } : passage;
 }
