@@ -1,10 +1,11 @@
 import { lazy, memo, Suspense, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { PAGE_SCRIPT } from '../../generated/pageScript';
 import { useServices } from '../../hooks/appContext';
 import { useBrowser, useBrowserState } from '../../hooks/browser/browserContext';
 import type { Overlay } from '../../lib/store/browser/state';
+import { BackSwipeArea } from './BackSwipeArea';
 import { LoadErrorPage } from './LoadErrorPage';
 import { OpaqueLayer } from './OpaqueLayer';
 import { StartPage } from './StartPage';
@@ -60,6 +61,7 @@ export const PageArea = memo(function PageArea(): ReactElement {
       {overlay && (
         <OpaqueLayer>
           <OverlayContent overlay={overlay} />
+          {Platform.OS === 'ios' && <BackSwipeArea />}
         </OpaqueLayer>
       )}
     </>

@@ -20,9 +20,10 @@ export function isSameDocumentUrl(first?: string | null, second?: string | null)
   return first === second || getDocumentKey(first) === getDocumentKey(second);
 }
 
-/** False unless both are http(s) URLs. */
-export function isSameOrigin(first: string | null, second: string | null): boolean {
-  const firstUrl = parseWebUrl(first ?? '');
+/** A URL that is not http(s) shares its origin only with itself. */
+export function isSameOrigin(first: string, second: string | null): boolean {
+  if (first === second) return true;
+  const firstUrl = parseWebUrl(first);
   const secondUrl = parseWebUrl(second ?? '');
   return !!firstUrl && !!secondUrl && getAsciiOrigin(firstUrl) === getAsciiOrigin(secondUrl);
 }

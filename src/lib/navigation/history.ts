@@ -46,6 +46,14 @@ export function replaceEntry(history: BrowserHistory, index: number, url: string
   return { entries, index };
 }
 
+/** Removes the current entry if it is the PDF at `url`. */
+export function removePdfEntry(history: BrowserHistory, url: string): BrowserHistory {
+  const currentEntry = getCurrentEntry(history);
+  if (currentEntry?.kind !== 'pdf' || currentEntry.url !== url) return history;
+  const entries = history.entries.filter((entry) => entry !== currentEntry);
+  return { entries, index: history.index - 1 };
+}
+
 function findNearestIndex(
   { entries, index }: BrowserHistory,
   step: HistoryStep,
@@ -82,17 +90,16 @@ export function findTraversalTarget(
 }
 
 /**
- * Follows the web view to the listed page at `url`, trying each direction in `steps`, and stops
- * early at a PDF or start screen that the web view skipped. Returns null when `url` is not listed.
+ * Follows the web view to the nearest page at `url` in the direction of `step`. Going back, it stops
+ * at a PDF or start screen that the web view skipped. Returns null when no such page is listed.
  */
 export function followTraversal(
   history: BrowserHistory,
   url: string,
-  steps: HistoryStep[],
+  step: HistoryStep,
 ): BrowserHistory | null {
-  const isTarget = (entry: HistoryEntry): boolean => isPage(entry) && entry.url === url;
-  const step = steps.find((candidate) => findNearestIndex(history, candidate, isTarget) !== null);
-  if (!step) return null;
-  const index = findNearestIndex(history, step, (entry) => isTarget(entry) || !isPage(entry));
-  return index === null ? null : { ...history, index };
+  const pageIndex = findNearestIndex(history, step, (entry) => isPage(entry) && entry.url === url);
+  if (pageIndex === null) return null;
+  const nonPageIndex = findNearestIndex(history, -1, (entry) => !isPage(entry));
+  return { ...history, index: Math.max(pageIndex, nonPageIndex ?? 0) };
 }

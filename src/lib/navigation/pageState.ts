@@ -1,3 +1,6 @@
+import type { PageNotification } from '../../protocol/messages';
+import type { WebViewEvent } from './events';
+
 export interface LoadFailure {
   url: string;
   /** A sentence for the user. */
@@ -47,3 +50,30 @@ export type PageTransition =
   | { kind: 'download'; url: string }
   /** The web view displays a document that is a PDF, or that runs no script and so may be one. */
   | { kind: 'possiblePdf'; url: string };
+
+export interface PageTrackerListener {
+  onTransition(transition: PageTransition): void;
+  /** Called after each input, once its transitions have been reported. */
+  onChange(): void;
+}
+
+/** Reduces the events of one web view, and its page's notifications, to a `PageState`. */
+export interface PageTracker {
+  getState(): PageState;
+  /** Returns `PageState.url` without the cost of `getState`. */
+  getUrl(): string | null;
+  /** True while a navigation has started and has not committed. */
+  isProvisional(): boolean;
+  handleEvent(event: WebViewEvent): void;
+  /** `notification` must come from the origin of `PageState.url`. */
+  handleNotification(notification: PageNotification): void;
+  /** Call before the app starts a load of `url`, or with null before a history traversal. */
+  expectNavigation(url: string | null): void;
+  /** Call when the app stops the load, which iOS does not report. */
+  markStopped(): void;
+  /** Reports a delayed `settle` transition now. */
+  flushSettle(): void;
+  cancelTimers(): void;
+  /** Discards all state and timers. */
+  reset(): void;
+}

@@ -1,46 +1,22 @@
 import { MAX_TITLE_LENGTH } from '../../protocol/constants';
 import type { PageNotification } from '../../protocol/messages';
 import { truncateText } from '../../protocol/truncateText';
+import { createRateLimiter } from '../pageChannel/rateLimiter';
 import { getPageKey } from '../urls';
 import { isFragmentJump, isSameDocumentUrl, isSameOrigin } from './compareUrls';
 import type { HistorySnapshot, WebViewEvent } from './events';
 import { describeLoadError } from './loadErrors';
-import { INITIAL_PAGE_STATE, type PageState, type PageTransition } from './pageState';
+import { INITIAL_PAGE_STATE, type PageTracker, type PageTrackerListener } from './pageState';
 import { createTimer } from './timer';
 
 /** Android reports a failed load as finished first, and a redirecting page finishes too. */
-export const SETTLE_DELAY_MS = 150;
+const SETTLE_DELAY_MS = 150;
 /** How long after the end of a load the page script can still announce itself. */
-export const ANNOUNCEMENT_TIMEOUT_MS = 750;
+const ANNOUNCEMENT_TIMEOUT_MS = 750;
+/** Limits the new documents that a page can claim without a commit, since each costs queries. */
+const MAX_REPLACEMENTS_PER_SECOND = 3;
 
 type Announcement = Extract<PageNotification, { kind: 'ready' }>;
-
-interface PageTrackerListener {
-  onTransition(transition: PageTransition): void;
-  /** Called after each input, once its transitions have been reported. */
-  onChange(): void;
-}
-
-/** Reduces the events of one web view, and its page's notifications, to a `PageState`. */
-export interface PageTracker {
-  getState(): PageState;
-  /** Returns `PageState.url` without the cost of `getState`. */
-  getUrl(): string | null;
-  /** True while a navigation has started and has not committed. */
-  isProvisional(): boolean;
-  handleEvent(event: WebViewEvent): void;
-  /** `notification` must come from the origin of `PageState.url`. */
-  handleNotification(notification: PageNotification): void;
-  /** Call before the app starts a load of `url`, or with null before a history traversal. */
-  expectNavigation(url: string | null): void;
-  /** Call when the app stops the load, which iOS does not report. */
-  markStopped(): void;
-  /** Reports a delayed `settle` transition now. */
-  flushSettle(): void;
-  cancelTimers(): void;
-  /** Discards all state and timers. */
-  reset(): void;
-}
 
 export function createPageTracker({ onTransition, onChange }: PageTrackerListener): PageTracker {
   let page = { ...INITIAL_PAGE_STATE };
@@ -54,6 +30,7 @@ export function createPageTracker({ onTransition, onChange }: PageTrackerListene
   /** True after Stop or a failure, when late events must not restart the progress bar. */
   let isStopped = false;
 
+  const takeReplacementToken = createRateLimiter(MAX_REPLACEMENTS_PER_SECOND);
   const settleTimer = createTimer(SETTLE_DELAY_MS, () => {
     settlePage();
     onChange();
@@ -95,12 +72,13 @@ export function createPageTracker({ onTransition, onChange }: PageTrackerListene
 
   function commitUrl(url: string): void {
     const previousUrl = page.url;
-    const isCrossOrigin = url !== previousUrl && !isSameOrigin(url, previousUrl);
+    const isCrossOrigin = !isSameOrigin(url, previousUrl);
     // Any other change during a load is a `pushState` or `replaceState` of the outgoing document.
     const isLoad = !!provisionalUrl && (isCrossOrigin || isSameDocumentUrl(url, provisionalUrl));
     if (!isLoad && url === previousUrl) return;
     const isErrorPage = !isLoad && isSameDocumentUrl(url, page.failure?.url);
-    const isAnnounced = url !== previousUrl && isSameDocumentUrl(url, announcement?.url);
+    const isAnnounced =
+      isAnnouncementCurrent && url !== previousUrl && isSameDocumentUrl(url, announcement?.url);
 
     page.url = url;
     if (!isErrorPage) page.failure = null;
@@ -151,6 +129,7 @@ export function createPageTracker({ onTransition, onChange }: PageTrackerListene
       page.canGoForward &&= isSameDocumentUrl(provisionalUrl, page.url);
       commitUrl(provisionalUrl);
     }
+    if (isAnnouncementCurrent && isNewDocument && !takeReplacementToken()) return;
     const wasAnnounced = isAnnouncementCurrent && !isNewDocument;
     announcement = ready;
     isAnnouncementCurrent = true;
@@ -189,7 +168,6 @@ export function createPageTracker({ onTransition, onChange }: PageTrackerListene
         httpError = event;
         return;
       case 'download':
-        provisionalUrl = null;
         settlePage();
         return onTransition(event);
     }
@@ -211,7 +189,7 @@ export function createPageTracker({ onTransition, onChange }: PageTrackerListene
 
     cancelTimers,
     getUrl: () => page.url,
-    isProvisional: () => provisionalUrl !== null && !isStopped,
+    isProvisional: () => provisionalUrl !== null && page.isLoading,
 
     handleEvent(event) {
       applyEvent(event);

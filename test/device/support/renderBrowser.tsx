@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { toast } from 'sonner-native';
 
 import { Root } from '../../../src/Root';
 import type { Services } from '../../../src/services';
@@ -42,6 +43,9 @@ export async function submitAddress(text: string) {
 /** Launches the app, under fake timers, in the Browser of an empty workspace. */
 export async function renderBrowser(WebView: Services['WebView'] = DeviceWebView) {
   jest.useFakeTimers();
+  // The library keeps its toasts in module state, which outlives a test.
+  toast.dismiss();
+  await advanceTime();
   const repository = await createMemoryRepository();
   const { id: workspaceId } = await repository.createWorkspace('Climate policy');
   await repository.setSettings({ lastWorkspaceId: workspaceId });

@@ -7,6 +7,10 @@ jest.mock('react-native-reanimated', () => ({
   __esModule: true,
   useReducedMotion: () => false,
 }));
+// Metro loads this source file. Babel cannot find the worklets in the CommonJS build.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );

@@ -69,6 +69,29 @@ test('a page that animates its title causes a bounded number of writes', async (
   expect(setTrailTitle).toHaveBeenCalledTimes(5);
 });
 
+test('a page that keeps announcing new documents reopens only a few', async () => {
+  const driver = await openPageA();
+  const connections = new Set();
+
+  for (let count = 0; count < 40; count++) {
+    driver.announceScript();
+    connections.add(driver.getDocumentState().document?.connection);
+  }
+
+  expect(connections.size).toBe(3);
+});
+
+test('a page that never finishes loading becomes the last URL', async () => {
+  const driver = await openPageA();
+
+  driver.navigateFromPage(PAGE_B);
+  driver.commitLoad();
+
+  expect(await driver.repository.getWorkspace(driver.workspaceId)).toMatchObject({
+    lastUrl: PAGE_B,
+  });
+});
+
 describe("opening a capture's source", () => {
   test.each([PAGE_A, `${PAGE_A}#methods`, PAGE_B])(
     'at %s reveals the passage in the new document only',
@@ -129,6 +152,18 @@ describe("opening a capture's source", () => {
     await driver.completeLoads();
 
     driver.replaceState(PAGE_A);
+
+    expect(driver.getDocumentState().captureToReveal).toBeNull();
+  });
+
+  test('reveals nothing in a page opened after the source answered with no content', async () => {
+    const driver = await openPageA();
+    await driver.requestUrl(PAGE_B, createCapture(PAGE_B));
+    driver.emitEvent({ kind: 'progress', progress: 1 });
+    await advanceTime();
+
+    driver.navigateFromPage(OTHER_SITE);
+    await driver.completeLoads();
 
     expect(driver.getDocumentState().captureToReveal).toBeNull();
   });

@@ -104,6 +104,30 @@ test('a redirect loop between the viewer and the web view ends', async () => {
   expect(answers).toEqual([false, false, true]);
 });
 
+test('a page that commits after an inferred download replaces the viewer', async () => {
+  const driver = await createBrowserDriver();
+  await driver.requestUrl(PAGE_URL);
+  driver.emitEvent({ kind: 'download', url: PAGE_URL });
+
+  await driver.completeLoads();
+
+  expect(driver.getState().overlay).toBeNull();
+  expect(await driver.listTrail()).toMatchObject([{ url: PAGE_URL, title: 'Title' }]);
+});
+
+test('Back gets past a PDF that has since moved behind a login', async () => {
+  const driver = await followPdfLink();
+  await driver.completeLoads();
+  driver.browser.reloadDocument();
+  driver.emitPdfEvent({ kind: 'notPdf' });
+  await driver.completeLoads();
+
+  driver.browser.goBack();
+  await driver.completeLoads();
+
+  expect(driver.getState().url).toBe(PAGE_URL);
+});
+
 test('a page beneath a PDF cannot navigate', async () => {
   const driver = await followPdfLink();
   await driver.completeLoads();

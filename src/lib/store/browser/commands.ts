@@ -10,7 +10,7 @@ import {
   pushEntry,
   type HistoryStep,
 } from '../../navigation/history';
-import { parseLocalFileUrl, parseWebUrl } from '../../urls';
+import { parseLocalFileUrl, parseWebUrl, removeFragment } from '../../urls';
 import type { PdfSource } from '../pdfViewer';
 import { resolveDestination } from './destination';
 import {
@@ -95,7 +95,8 @@ export function showCurrentEntry(session: BrowserSession): void {
   if (failure && isSameDocumentUrl(failure.url, url ?? entry.url)) {
     return setOverlay(session, { kind: 'error', ...failure });
   }
-  if (isScriptMissing) return showPdf(session, entry.url, 'inline');
+  const mayBePdf = isScriptMissing || session.loadedPdfUrls.has(removeFragment(entry.url));
+  if (mayBePdf) return showPdf(session, entry.url, 'inline');
   setOverlay(session, null);
 }
 

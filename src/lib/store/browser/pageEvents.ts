@@ -45,6 +45,10 @@ export function decideNavigation(session: BrowserSession, request: NavigationReq
   const isAllowed = hasAllowedScheme(request);
   if (!isTopFrame) return isAllowed;
   if (isPageInactive(session)) return isAllowed && requiresWebView === true;
+  // A request that ended without a page, such as with status 204, is not continued by a link.
+  const isPageIdle = !session.overlay && !session.pageView.getState().isLoading;
+  if (isPageIdle && session.navigation.request?.kind === 'load')
+    session.navigation = createNavigation();
   if (!isAllowed) {
     reportUnsupportedLink(session);
     return false;
@@ -66,13 +70,15 @@ function getNextHistory(session: BrowserSession, url: string): BrowserHistory {
   if (currentEntry?.kind === 'page' && currentEntry.url === url) return history;
   if (request?.kind === 'traversal') {
     const { step } = request;
-    return (
-      followTraversal(history, url, [step]) ?? replaceEntry(history, history.index + step, url)
-    );
+    return followTraversal(history, url, step) ?? replaceEntry(history, history.index + step, url);
   }
   // A new entry clears the forward list, so this is an edge swipe, `history.go` or `replaceState`.
   if (!request && pageView.getState().canGoForward) {
-    return followTraversal(history, url, [-1, 1]) ?? replaceEntry(history, history.index, url);
+    return (
+      followTraversal(history, url, -1) ??
+      followTraversal(history, url, 1) ??
+      replaceEntry(history, history.index, url)
+    );
   }
   return pushEntry(history, { kind: 'page', url });
 }
@@ -98,13 +104,15 @@ function handleCommit(session: BrowserSession, url: string, isLoad: boolean): vo
 
   if (request) session.navigation = { ...navigation, request: null, revealPhase: 'awaitingScript' };
   else if (isLoad || navigation.revealPhase === 'done') session.navigation = createNavigation();
-  if (getCurrentEntry(session.history)?.kind === 'page') setOverlay(session, null);
-  else showCurrentEntry(session);
+  if (getCurrentEntry(session.history)?.kind !== 'page') return showCurrentEntry(session);
+  setOverlay(session, null);
+  if (isLoad && parseWebUrl(url)) session.visits.saveLastUrl(url);
 }
 
 function handleFailure(session: BrowserSession, { url, reason }: LoadFailure): void {
   if (isPageInactive(session) || !parseWebUrl(url)) return;
-  adoptPageNavigation(session);
+  // Android can commit its error page before it reports the error. The capture then still applies.
+  if (session.navigation.revealPhase !== 'awaitingScript') adoptPageNavigation(session);
   session.navigation.request = null;
   setOverlay(session, { kind: 'error', url, reason });
 }
@@ -129,4 +137,6 @@ export function handleTransition(session: BrowserSession, transition: PageTransi
   if (transition.kind === 'possiblePdf') return showPdf(session, url, 'inline');
   adoptPageNavigation(session);
   showPdf(session, url, 'download');
+  // On Android a download is inferred. If a page commits after all, it replaces the viewer.
+  session.navigation.request = { kind: 'load', url };
 }

@@ -108,6 +108,8 @@ export function createPageView(options: PageViewOptions): PageView {
 
     loadUrl(url, forcesReload) {
       if (!webView) return mountWebView(url);
+      // The end of the outgoing load would otherwise be taken for the end of the new one.
+      if (tracker.getState().isLoading) stopLoading();
       const currentUrl = tracker.getUrl();
       const isReload = (forcesReload ? isSameDocumentUrl : isSameUrl)(currentUrl, url);
       tracker.expectNavigation(!isReload && isFragmentJump(currentUrl, url) ? null : url);

@@ -1,6 +1,6 @@
 // Reactions to the PDF viewer. The caller publishes the session's state afterwards.
 import { UNSUPPORTED_LINK_MESSAGE } from '../../messages';
-import { pushEntry } from '../../navigation/history';
+import { pushEntry, removePdfEntry } from '../../navigation/history';
 import { parseWebUrl, removeFragment } from '../../urls';
 import type { PdfViewEvent } from '../pdfViewer';
 import { loadPage, openUrl, showCurrentEntry } from './commands';
@@ -29,13 +29,18 @@ function handleNotPdf(session: BrowserSession, { url, evidence }: PdfOverlay): v
     return showCurrentEntry(session);
   }
   setOverlay(session, null);
-  if (evidence === 'url') loadPage(session, url);
+  if (evidence === 'inline') return;
+  // An entry that now leads to a login or error page would otherwise trap Back.
+  session.history = removePdfEntry(session.history, url);
+  loadPage(session, url);
 }
 
 /** `key` identifies the viewer that sent `event`. A viewer that has been replaced is ignored. */
 export function handlePdfEvent(session: BrowserSession, key: number, event: PdfViewEvent): void {
   const { overlay } = session;
   if (overlay?.kind !== 'pdf' || overlay.key !== key) return;
+  const endsLoad = event.kind !== 'progress' && session.pdfProgress !== null;
+  if (endsLoad) session.navigation.request = null;
   switch (event.kind) {
     case 'progress':
       if (session.pdfProgress !== null) session.pdfProgress = event.progress;

@@ -10,7 +10,7 @@ import { createTimer } from '../../../lib/navigation/timer';
 import type { EventAdapter, WebViewListener } from './eventAdapter';
 
 /** How long a commit or an error can trail the last progress event. */
-export const DOWNLOAD_TIMEOUT_MS = 100;
+const DOWNLOAD_TIMEOUT_MS = 100;
 
 /**
  * Requests do not name their frame. Chromium asks about subframes only for schemes other than
