@@ -7,6 +7,7 @@ export const PDF_COMMAND_HANDLER_NAME = '__ibidPdf';
 /** The app replaces this text in the viewer's HTML with a `PdfViewerConfig` as JSON. */
 export const PDF_CONFIG_PLACEHOLDER = '%PDF_VIEWER_CONFIG%';
 
+export const MAX_PDF_PAGE_COUNT = 20_000;
 export const MAX_PDF_READ_BYTES = 1024 * 1024;
 export const MAX_OUTLINE_ENTRY_COUNT = 10_000;
 export const MAX_OUTLINE_TITLE_LENGTH = 200;

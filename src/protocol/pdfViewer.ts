@@ -6,6 +6,7 @@ import { MAX_TITLE_LENGTH, MAX_URL_LENGTH } from './constants';
 import {
   MAX_OUTLINE_ENTRY_COUNT,
   MAX_OUTLINE_TITLE_LENGTH,
+  MAX_PDF_PAGE_COUNT,
   MAX_PDF_READ_BYTES,
 } from './pdfConstants';
 
@@ -66,7 +67,7 @@ export const pdfMessageSchema = v.variant('kind', [
   v.object({
     kind: v.literal('pdfOpened'),
     title: v.pipe(v.string(), v.maxLength(MAX_TITLE_LENGTH)),
-    pageCount: countSchema,
+    pageCount: v.pipe(countSchema, v.maxValue(MAX_PDF_PAGE_COUNT)),
     /** Where redirects ended. Null for an archive file. */
     url: v.nullable(urlSchema),
   }),

@@ -9,24 +9,18 @@ import { ButtonRow } from '../ui/ButtonRow';
 import { TextField } from '../ui/TextField';
 
 interface GoToPageFormProps {
-  pageCount: number;
   labels: string[];
   onSubmit(pageNumber: number): void;
   onCancel(): void;
 }
 
-export function GoToPageForm({
-  pageCount,
-  labels,
-  onSubmit,
-  onCancel,
-}: GoToPageFormProps): ReactElement {
+export function GoToPageForm({ labels, onSubmit, onCancel }: GoToPageFormProps): ReactElement {
   const { control, handleSubmit, setError } = useForm({ defaultValues: { page: '' } });
-  const pageRange = `${labels[0] ?? 1} to ${labels.at(-1) ?? pageCount}`;
+  const pageRange = `${labels[0]} to ${labels.at(-1)}`;
   const areLabelsNumeric = labels.every((label) => /^\d+$/.test(label));
 
   const submitForm = handleSubmit(({ page }) => {
-    const pageNumber = findPageNumber(page, labels, pageCount);
+    const pageNumber = findPageNumber(page, labels);
     if (pageNumber) onSubmit(pageNumber);
     else setError('page', { message: `Enter a page from ${pageRange}` });
   });

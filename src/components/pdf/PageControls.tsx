@@ -22,11 +22,11 @@ function formatPageCounter({ number, label }: PdfPage, pageCount: number): strin
 /** Floats at the top of the viewer, where no keyboard covers the page field. */
 export function PageControls({ store }: { store: PdfViewerStore }): ReactElement | null {
   const { colors } = useTheme();
-  const { currentPage, pageCount, labels, outline, sendCommand } = useStore(store);
+  const { currentPage, labels, outline, sendCommand } = useStore(store);
   const [openPanel, setOpenPanel] = useState<'goToPage' | 'outline' | null>(null);
   if (!currentPage) return null;
 
-  const counter = formatPageCounter(currentPage, pageCount);
+  const counter = formatPageCounter(currentPage, labels.length);
   const surface = {
     backgroundColor: colors.dialog,
     borderColor: colors.strongBorder,
@@ -43,7 +43,6 @@ export function PageControls({ store }: { store: PdfViewerStore }): ReactElement
       {openPanel === 'goToPage' ? (
         <View style={[styles.panel, surface]} onAccessibilityEscape={() => setOpenPanel(null)}>
           <GoToPageForm
-            pageCount={pageCount}
             labels={labels}
             onSubmit={(position) => closeAndSend({ kind: 'goToPosition', position })}
             onCancel={() => setOpenPanel(null)}

@@ -35,7 +35,7 @@ export function PdfView({ onEvent, ...viewerOptions }: PdfViewProps): ReactEleme
 
   return (
     <View style={styles.fill}>
-      <View style={styles.fill} aria-hidden={passwordRequest !== null}>
+      <View collapsable={false} style={styles.fill} aria-hidden={passwordRequest !== null}>
         {webViewSource && (
           <WebView
             ref={attachWebView}

@@ -58,8 +58,7 @@ export interface PdfViewerState {
   webViewSource: WebViewSource | null;
   /** A new object for each request. Null when no password is needed. */
   passwordRequest: { wasIncorrect: boolean } | null;
-  pageCount: number;
-
+  /** One for each page. */
   labels: string[];
   currentPage: PdfPage | null;
   outline: OutlineEntry[];
@@ -103,7 +102,6 @@ export function createPdfViewerStore(options: PdfViewerOptions): PdfViewerStore 
   const store = createStore<PdfViewerState>(() => ({
     webViewSource: null,
     passwordRequest: null,
-    pageCount: 0,
     labels: [],
     currentPage: null,
     outline: [],
@@ -199,7 +197,10 @@ export function createPdfViewerStore(options: PdfViewerOptions): PdfViewerStore 
       case 'pdfOpened':
         citedDocument.title = message.title;
         if (message.url && message.url !== baseUrl) void applyRedirect(message.url);
-        store.setState({ pageCount: message.pageCount, passwordRequest: null });
+        store.setState({
+          labels: Array.from({ length: message.pageCount }, (_, index) => String(index + 1)),
+          passwordRequest: null,
+        });
         break;
       case 'pdfLabels':
         store.setState({ labels: message.labels });

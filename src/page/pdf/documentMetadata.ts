@@ -1,17 +1,17 @@
 import { parseAuthorList } from '../../lib/citations/parseAuthors';
 import { parseDate } from '../../lib/citations/parseDate';
 import { parseDoi } from '../../lib/citations/parseDoi';
+import { MAX_AUTHOR_COUNT, MAX_FIELD_LENGTH } from '../../protocol/citationLimits';
 import type { CitationMetadata } from '../../protocol/citationMetadata';
+import { truncateText } from '../../protocol/truncateText';
 import { cleanValue, formatPageRange, parseFirst } from '../metadata/tagGroup';
-
-const MAX_AUTHOR_COUNT = 3000;
 
 /** What authoring tools write when the author has set no title. */
 const JUNK_TITLE_PATTERNS = [
   /^microsoft (?:office )?(?:word|powerpoint|excel) - /i,
   /\.(?:docx?|pptx?|xlsx?|odt|rtf|wpd|txt|tex|dvi|e?ps|pdf|indd|qx[dp]|fm|tiff?|jpe?g)$/i,
-  /^\(?(?:untitled|unknown|no title|title|unbenannt|sans titre|document|presentation|slide|layout|scan|print)(?: document)?[-\s]*\d*\)?$/i,
-  /^(?:powerpoint presentation|no job name|about:blank)$/i,
+  /^\(?(?:untitled|unknown|no title|unbenannt|sans titre|document|presentation|slide|layout|scan|print)(?: document)?[-\s]*\d*\)?$/i,
+  /^(?:title|powerpoint presentation|no job name|about:blank)$/i,
   /^[^\p{L}\p{N}]*$/u,
 ];
 const JUNK_AUTHOR_PATTERN =
@@ -27,7 +27,9 @@ export interface EmbeddedMetadata {
 function listStrings(...values: unknown[]): string[] {
   return values
     .flat()
-    .map((value) => (typeof value === 'string' ? cleanValue(value) : ''))
+    .map((value) =>
+      typeof value === 'string' ? truncateText(cleanValue(value), MAX_FIELD_LENGTH) : '',
+    )
     .filter(Boolean);
 }
 
@@ -55,14 +57,14 @@ export function readCitationMetadata(
   const pageRange = formatPageRange(getXmp('prism:startingpage'), getXmp('prism:endingpage'));
 
   return {
-    title: title ?? cleanValue(fallbackTitle),
+    title: listStrings(title, fallbackTitle).at(0) ?? '',
     authors: parseAuthorList(authorNames.join('; ')).slice(0, MAX_AUTHOR_COUNT),
     date: parseFirst(listXmp('prism:publicationdate', 'prism:coverdate', 'dc:date'), parseDate),
     journal: getXmp('prism:publicationname'),
     publisher: getXmp('dc:publisher'),
     volume: getXmp('prism:volume'),
     issue: getXmp('prism:number'),
-    pages: pageRange || getXmp('prism:pagerange'),
+    pages: listStrings(pageRange, getXmp('prism:pagerange')).at(0) ?? '',
     doi: parseFirst([...identifiers, ...listStrings(info.Custom?.get('doi'))], parseDoi),
   };
 }

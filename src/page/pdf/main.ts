@@ -4,6 +4,7 @@ import './polyfills';
 import type { PDFDocumentProxy } from 'pdfjs-dist';
 
 import { MAX_TITLE_LENGTH } from '../../protocol/constants';
+import { MAX_PDF_PAGE_COUNT } from '../../protocol/pdfConstants';
 import type { PdfViewerConfig } from '../../protocol/pdfViewer';
 import { truncateText } from '../../protocol/truncateText';
 import { addCommandListener, installCommandHandler, postPdfMessage } from './appBridge';
@@ -62,6 +63,7 @@ async function openViewer(config: PdfViewerConfig): Promise<void> {
   startWorker(takeDataBlock('worker'));
   const file = await pendingFile;
   const pdf = await loadDocument(file);
+  if (pdf.numPages > MAX_PDF_PAGE_COUNT) throw new PdfOpenError('tooLarge');
   const [labels, embeddedMetadata, assumedAspectRatio] = await Promise.all([
     loadPageLabels(pdf),
     pdf.getMetadata().catch(() => ({ info: {}, metadata: null })),

@@ -2,11 +2,9 @@ import type { Passage, TextAnchor } from '../../protocol/anchor';
 import { describeSpan } from '../anchoring/describeSpan';
 import { locateAnchors } from '../anchoring/locateAnchors';
 import { createTextIndex, findLowerBound, type TextSpan } from '../anchoring/textIndex';
-import { scrollToRange } from '../highlights/scrollToRange';
 import type { TextDocument, TextSnapshot } from '../highlights/textDocument';
 import type { PageText } from './text/pageLayout';
 import { createSearchableText, type TextPosition, type TextRange } from './text/prose';
-import { RUNNING_TEXT_PAGE_RADIUS } from './text/runningText';
 import type { TextStore } from './text/textStore';
 import type { PageList } from './view/pageList';
 
@@ -14,7 +12,6 @@ const PAGE_SEPARATOR = '\n';
 
 interface PdfSnapshot extends TextSnapshot {
   getOffset(position: TextPosition): number;
-  getReadingOffset(): number;
 }
 
 async function hasIntactPassage({ index }: TextSnapshot, anchor: TextAnchor): Promise<boolean> {
@@ -63,6 +60,7 @@ export class PdfTextDocument implements TextDocument {
   private async chooseSnapshot({ anchor, pageNumber }: Passage): Promise<TextSnapshot> {
     const { pageCount } = this.textStore;
     if (pageNumber !== null && pageNumber <= pageCount) {
+      await this.textStore.loadPagesWithNeighbours(pageNumber, pageNumber + 1);
       const snapshot = await this.getPrintedSnapshot(pageNumber, pageNumber + 1);
       if (await hasIntactPassage(snapshot, anchor)) return snapshot;
     }
@@ -88,10 +86,6 @@ export class PdfTextDocument implements TextDocument {
     last: number,
     getText: (page: PageText) => string,
   ): Promise<PdfSnapshot> {
-    await this.textStore.loadPages(
-      first - RUNNING_TEXT_PAGE_RADIUS,
-      last + RUNNING_TEXT_PAGE_RADIUS,
-    );
     const pages = await this.textStore.loadPages(first, last);
     const pageStarts = [0];
     for (const { text } of pages.slice(0, -1)) {
@@ -134,6 +128,6 @@ export class PdfTextDocument implements TextDocument {
     const { pageNumber } = range.start;
     if (!this.pageList.getTextLayer(pageNumber)) await this.pageList.goToPosition(pageNumber);
     const [firstLineRange] = this.createDomRanges(range);
-    if (firstLineRange) scrollToRange(firstLineRange);
+    if (firstLineRange) this.pageList.scroller.scrollToRange(firstLineRange);
   }
 }

@@ -3,7 +3,6 @@ import type { SelectionSnapshot } from '../../protocol/requests';
 import { limitQuote } from '../selection/readQuote';
 import type { PdfTextDocument } from './pdfTextDocument';
 import type { LineSegment, TextRange } from './text/prose';
-import { RUNNING_TEXT_PAGE_RADIUS } from './text/runningText';
 import type { TextStore } from './text/textStore';
 import type { PageList } from './view/pageList';
 
@@ -56,11 +55,10 @@ export function createSelectionReader(
 
   /** Stops after enough text for a quote, since a selection can span the whole document. */
   async function loadQuotedPages({ start, end }: TextRange): Promise<void> {
+    const isInsideBody = !textStore.listSegments({ start, end }).some(({ line }) => line.isAtEdge);
+    if (isInsideBody && start.pageNumber === end.pageNumber) return;
     for (let pageNumber = start.pageNumber; pageNumber <= end.pageNumber; pageNumber++) {
-      await textStore.loadPages(
-        pageNumber - RUNNING_TEXT_PAGE_RADIUS,
-        pageNumber + RUNNING_TEXT_PAGE_RADIUS,
-      );
+      await textStore.loadPagesWithNeighbours(pageNumber, pageNumber);
       const text = textStore.readProse({ start, end: { pageNumber, offset: Infinity } });
       if (text.length > MAX_QUOTE_LENGTH) return;
     }
@@ -75,13 +73,18 @@ export function createSelectionReader(
     }
   }
 
+  /** Reads what Capture Quote or Copy will need. An anchor's context can reach the next page. */
+  async function prefetchPages(range: TextRange): Promise<void> {
+    await loadQuotedPages(range);
+    await textStore.loadPages(range.start.pageNumber, range.end.pageNumber + 1);
+    await loadVocabulary(range);
+  }
+
   return {
     readSelectedText() {
       const range = getSelectedRange();
       if (!range) return '';
-      void loadQuotedPages(range)
-        .then(() => loadVocabulary(range))
-        .then(() => textStore.loadPages(range.start.pageNumber, range.end.pageNumber));
+      void prefetchPages(range);
       return textStore.readProse(range);
     },
 

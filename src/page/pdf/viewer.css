@@ -29,6 +29,7 @@ main {
   position: absolute;
   width: 100%;
   overflow: clip;
+  isolation: isolate;
   color-scheme: only light;
   background: #fff;
 }
@@ -52,6 +53,11 @@ main {
   top: 0;
   left: 0;
   transform-origin: 0 0;
+}
+
+/* Highlights tint the paper and leave the printed text black. */
+.text-layer {
+  mix-blend-mode: multiply;
 }
 
 .text-layer div {

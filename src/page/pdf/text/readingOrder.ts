@@ -1,6 +1,6 @@
 // A recursive XY cut. Content order alone is not enough: browsers print headings last, and
 // typesetters print footnotes first. It still decides where the geometry is ambiguous.
-import type { Block } from './blocks';
+import { overlapsHorizontally, type Block } from './blocks';
 
 export interface PageFlow {
   isRightToLeft: boolean;
@@ -28,6 +28,13 @@ function splitIntoColumns(blocks: Block[]): Block[][] {
   return splitAtGaps(blocks, 'left', 'right');
 }
 
+function isPrintedDirectlyAbove(block: Block, next: Block): boolean {
+  return (
+    next.contentIndex === block.contentIndex + block.lines.length &&
+    overlapsHorizontally(block, next)
+  );
+}
+
 /**
  * Paragraph gaps in neighbouring columns can line up by chance. The content then runs down the first
  * column, through `band`, before it returns to `section`; in a table it finishes each row first.
@@ -38,9 +45,7 @@ function continuesColumns(section: Block[], band: Block[], flow: PageFlow): bool
   // A masthead above one column is not the top of that column.
   const leadsIntoBand =
     splitIntoColumns(section).length > 1 ||
-    section.some(({ contentIndex, lines }) =>
-      band.some((block) => block.contentIndex === contentIndex + lines.length),
-    );
+    section.some((block) => band.some((next) => isPrintedDirectlyAbove(block, next)));
   const followsColumns = flow.isPrintedByRow || (isInterleaved && leadsIntoBand);
   return followsColumns && splitIntoColumns([...section, ...band]).length > 1;
 }

@@ -2,6 +2,7 @@ import type { PDFDocumentProxy, PDFPageProxy } from 'pdfjs-dist';
 
 import { createPageLayout, type PageLayout, type PageText } from './pageLayout';
 import { joinSegments, listSegments, type LineSegment, type TextRange } from './prose';
+import { RUNNING_TEXT_PAGE_RADIUS } from './runningText';
 import { Vocabulary } from './vocabulary';
 
 /** Keeps the worker busy without delaying the pages that are being drawn. */
@@ -50,6 +51,11 @@ export class TextStore {
       pages.push(this.loadPage(number));
     }
     return Promise.all(pages);
+  }
+
+  /** Also loads the pages that show which lines are running text. */
+  async loadPagesWithNeighbours(first: number, last: number): Promise<void> {
+    await this.loadPages(first - RUNNING_TEXT_PAGE_RADIUS, last + RUNNING_TEXT_PAGE_RADIUS);
   }
 
   /** Covers only the pages that have been loaded. */

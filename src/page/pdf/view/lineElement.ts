@@ -34,8 +34,8 @@ function formatFontSize(points: number): string {
 
 function measureWidth(text: string, fontSize: number, fontFamily: string): number {
   measuringContext ??= document.createElement('canvas').getContext('2d')!;
-  measuringContext.font = `${PROBE_FONT_SIZE}px ${fontFamily}`;
-  return (measuringContext.measureText(text).width * fontSize) / PROBE_FONT_SIZE;
+  measuringContext.font = `${formatLength(fontSize)} ${fontFamily}`;
+  return measuringContext.measureText(text).width / LAYER_SCALE;
 }
 
 /** Returns a span that is `width` points wide. A transform would hide its width from hit testing. */

@@ -5,6 +5,9 @@ import type { PageGeometry } from './pageGeometry';
 /** The sharp drawing of a zoomed page extends this far beyond each side of the view, relative to it. */
 const MAX_DETAIL_MARGIN = 0.25;
 
+/** The share of the screen's height that is left above a passage or a match. */
+const RANGE_SCREEN_FRACTION = 0.4;
+
 function clampFraction(value: number): number {
   return Math.min(Math.max(value, 0), 1);
 }
@@ -83,14 +86,33 @@ export class Scroller {
 
   /** Scrolls back to `position` after the geometry has changed. */
   restorePosition(): void {
-    // Unlike `scrollTo`, `scrollIntoView` also moves the visual viewport of a zoomed page.
-    const marker = this.list.appendChild(document.createElement('div'));
     const top = this.geometry.getOffset(this.position) - this.getInset();
-    const { left, width } = this.getVisibleRectangle();
-    marker.style.cssText = `position:absolute;top:${top}px;left:${left + width / 2}px;width:1px;height:1px`;
-    marker.scrollIntoView({ block: 'start', inline: 'nearest' });
-    marker.remove();
+    this.moveView(this.getVisibleRectangle().left, top);
     this.knownScrollTop = visualViewport!.pageTop;
+  }
+
+  /** Scrolls `range` into the upper half of the screen, and sideways only if it is cut off. */
+  scrollToRange(range: Range): void {
+    const view = this.getVisibleRectangle();
+    const origin = this.list.getBoundingClientRect();
+    const { x, y, width } = range.getBoundingClientRect();
+    const left = x - origin.x;
+    const isCutOff = left < view.left || left + width > view.right;
+    const centeredLeft = left - Math.max(0, (view.width - width) / 2);
+    this.moveView(
+      isCutOff ? centeredLeft : view.left,
+      y - origin.y - RANGE_SCREEN_FRACTION * view.height,
+    );
+  }
+
+  /** Unlike `scrollTo`, `scrollIntoView` also moves Chromium's visual viewport on a zoomed page. */
+  private moveView(left: number, top: number): void {
+    const { width } = this.getVisibleRectangle();
+    const center = Math.min(left + width / 2, this.geometry.width - 1);
+    const marker = this.list.appendChild(document.createElement('div'));
+    marker.style.cssText = `position:absolute;top:${top}px;left:${center}px;width:0;height:1px`;
+    marker.scrollIntoView({ block: 'start', inline: 'center' });
+    marker.remove();
   }
 
   /** The position is read below the app's page controls, which do not grow with the zoom. */
