@@ -10,8 +10,10 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { generateLibrary, LARGE_WORKSPACE } from '../../dev/seed/library';
+import { createRepository } from '../../src/services/device/sqlite/createRepository';
 import { LATEST_VERSION } from '../../src/services/device/sqlite/migrations';
 import { NewerDatabaseError, StorageError } from '../../src/services/repository/errors';
+import { openNodeConnection } from '../stand-ins/repositoryConnection';
 import { listIntegrityFaults, openRepositoryFile } from './support/databaseFile';
 import { createCaptureRecord, createCopyFields, createDraft, WHOLE_LIST } from './support/records';
 import { exportBatches, getRecords, importBatches } from './support/transfer';
@@ -78,6 +80,14 @@ test('a damaged file is refused and not wiped', async () => {
   writeFileSync(filePath, content);
   await expect(openRepository()).rejects.toThrow(StorageError);
   expect(readFileSync(filePath, 'utf8')).toBe(content);
+});
+
+test('a failed open closes its connection, so that a retry gets a new one', async () => {
+  writeFileSync(filePath, 'not a database '.repeat(1000));
+  const failingConnection = openNodeConnection(filePath);
+  const close = jest.spyOn(failingConnection, 'close');
+  await expect(createRepository(failingConnection, {})).rejects.toThrow(StorageError);
+  expect(close).toHaveBeenCalledTimes(1);
 });
 
 describe('deleted text', () => {

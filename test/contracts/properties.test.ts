@@ -93,3 +93,12 @@ test('every capture is counted by a source of its own workspace', () =>
     const { items } = await repository.listSources(workspace.id, WHOLE_LIST);
     expect(oldestFirst).toHaveLength(items.reduce((sum, source) => sum + source.captureCount, 0));
   }));
+
+test('search finds every capture under its current workspace and type', () =>
+  checkRandomWorkspaces(async ({ repository, workspace, oldestFirst }) => {
+    for (const type of CAPTURE_TYPES) {
+      const filter = { workspaceId: workspace.id, type, searchText: 'levy study' };
+      const results = await readAllPages((page) => repository.listCaptures(filter, page), 3);
+      expect(results.reverse()).toEqual(oldestFirst.filter((capture) => capture.type === type));
+    }
+  }));

@@ -37,7 +37,6 @@ async function explainCall(method, parameters) {
 test.each([
   ['listCaptures', [NO_FILTER, FIRST_PAGE]],
   ['listCaptures', [{ ...NO_FILTER, type: 'action' }, FIRST_PAGE]],
-  ['listCaptures', [{ ...NO_FILTER, searchText: 'carbon' }, FIRST_PAGE]],
   ['listDigestCaptures', [workspaceId, 'type', FIRST_PAGE]],
   ['listDigestCaptures', [workspaceId, 'source', FIRST_PAGE]],
   ['listSources', [workspaceId, FIRST_PAGE]],
@@ -52,6 +51,7 @@ test.each([
 );
 
 test.each([
+  ['listCaptures', [{ ...NO_FILTER, searchText: 'carbon' }, FIRST_PAGE]],
   ['addCapture', [createDraft(workspaceId)]],
   ['listPageCaptures', [workspaceId, PAGE_URL]],
   ['listSavedCopies', [workspaceId, PAGE_URL]],

@@ -20,7 +20,7 @@ export async function listIntegrityFaults(connection) {
     'PRAGMA foreign_key_check',
     `SELECT id FROM captures
      WHERE sequence NOT IN (SELECT captureSequence FROM captureTexts)
-       OR sequence NOT IN (SELECT captureSequence FROM captureSignatures)`,
+       OR sequence NOT IN (SELECT sequence FROM captureSignatures)`,
   ];
   return (await Promise.all(queries.map((sql) => connection.selectRows(sql, {})))).flat();
 }

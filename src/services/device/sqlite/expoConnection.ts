@@ -1,12 +1,11 @@
-import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
+import type { SQLiteDatabase, SQLiteStatement } from 'expo-sqlite';
 
 import type { BoundValues, Connection } from './connection';
 
 const MAX_STATEMENT_COUNT = 128;
 
 /** Recently used statements stay prepared, which saves two native calls for each query. */
-export async function openExpoConnection(fileName: string): Promise<Connection> {
-  const database = await openDatabaseAsync(fileName);
+export function createExpoConnection(database: SQLiteDatabase): Connection {
   const statements = new Map<string, SQLiteStatement>();
 
   async function finalizeStatement(sql: string): Promise<void> {

@@ -6,8 +6,11 @@ import { sanitizeText } from './sanitizeText';
 import type { SqlClient, SqlParameters } from './sqlClient';
 import { WITH_BOUND_ROWS } from './statements';
 
+/** Copied from `captures`, so that a search filters and sorts within `captureSignatures`. */
+export const SIGNATURE_KEY_COLUMNS = ['workspaceId', 'capturedAt', 'sequence', 'type'];
+
 /** One column for each word, because SQLite tests an integer much faster than part of a BLOB. */
-export const SIGNATURE_COLUMNS = Array.from(
+export const SIGNATURE_WORD_COLUMNS = Array.from(
   { length: SIGNATURE_WORD_COUNT },
   (_item, index) => `word${index}`,
 );
@@ -29,33 +32,35 @@ export async function indexCaptures(client: SqlClient, captures: Capture[]): Pro
      FROM json_each($texts) CROSS JOIN captures ON captures.id = value ->> 0`,
     { texts },
   );
-  const words = SIGNATURE_COLUMNS.map((_column, index) => `value ->> ${index + 1}`);
+  const words = SIGNATURE_WORD_COLUMNS.map((_column, index) => `value ->> ${index + 1}`);
   await client.execute(
     `${WITH_BOUND_ROWS}
-     REPLACE INTO captureSignatures (captureSequence, ${SIGNATURE_COLUMNS.join()})
-     SELECT sequence, ${words.join()} FROM boundRows CROSS JOIN captures ON id = value ->> 0`,
+     REPLACE INTO captureSignatures (${SIGNATURE_KEY_COLUMNS.join()}, ${SIGNATURE_WORD_COLUMNS.join()})
+     SELECT ${SIGNATURE_KEY_COLUMNS.join()}, ${words.join()}
+     FROM boundRows CROSS JOIN captures ON id = value ->> 0`,
     { rows: texts.map(([id, foldedText]) => [id, ...createSignature(foldedText)]) },
   );
 }
 
 /**
- * Returns the joins that restrict `captures` to the rows matching `searchText`. CROSS JOIN fixes
- * the join order, so a text is read only when its signature has every bit of the terms' signature.
+ * Returns the conditions on `captureSignatures` for `searchText`, or null when it has no terms.
+ * SQLite evaluates a subquery last, so it reads a text only when the signature allows a match.
  */
-export function createSearchJoins(searchText: string): { sql: string; parameters: SqlParameters } {
+export function createSearchConditions(
+  searchText: string,
+): { conditions: string[]; parameters: SqlParameters } | null {
   const terms = parseSearchTerms(sanitizeText(searchText));
-  if (terms.length === 0) return { sql: '', parameters: {} };
+  if (terms.length === 0) return null;
 
+  const conditions: string[] = [];
   const parameters: SqlParameters = { terms };
-  const conditions = ['captureSignatures.captureSequence = captures.sequence'];
   for (const [index, mask] of createSignature(terms.join(' ')).entries()) {
     if (mask === 0) continue;
+    conditions.push(`${SIGNATURE_WORD_COLUMNS[index]} & $mask${index} = $mask${index}`);
     parameters[`mask${index}`] = mask;
-    conditions.push(`${SIGNATURE_COLUMNS[index]} & $mask${index} = $mask${index}`);
   }
-  const sql = `
-    CROSS JOIN captureSignatures ON ${conditions.join(' AND ')}
-    CROSS JOIN captureTexts
-      ON captureTexts.captureSequence = captures.sequence AND ${CONTAINS_ALL_TERMS}`;
-  return { sql, parameters };
+  conditions.push(
+    `(SELECT ${CONTAINS_ALL_TERMS} FROM captureTexts WHERE captureSequence = sequence)`,
+  );
+  return { conditions, parameters };
 }

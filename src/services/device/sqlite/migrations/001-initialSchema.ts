@@ -73,9 +73,8 @@ CREATE TABLE captures (
   anchor TEXT,
   textFragment TEXT
 ) STRICT;
-CREATE INDEX capturesByTime ON captures (capturedAt);
 CREATE INDEX capturesByWorkspace ON captures (workspaceId, capturedAt);
-CREATE INDEX capturesByType ON captures (workspaceId, type, capturedAt);
+CREATE UNIQUE INDEX capturesByType ON captures (workspaceId, type, capturedAt, sequence);
 CREATE INDEX capturesBySource ON captures (sourceId, urlVariant, capturedAt);
 CREATE INDEX capturesBySavedCopy ON captures (savedCopyId) WHERE savedCopyId IS NOT NULL;
 
@@ -85,9 +84,16 @@ CREATE TABLE captureTexts (
 ) STRICT;
 
 CREATE TABLE captureSignatures (
-  captureSequence INTEGER PRIMARY KEY REFERENCES captures (sequence) ON DELETE CASCADE,
-  ${Array.from({ length: 64 }, (_item, index) => `word${index} INTEGER NOT NULL`).join(', ')}
-) STRICT;
+  workspaceId TEXT NOT NULL,
+  capturedAt TEXT NOT NULL,
+  sequence INTEGER NOT NULL,
+  type TEXT NOT NULL,
+  ${Array.from({ length: 64 }, (_item, index) => `word${index} INTEGER NOT NULL`).join(', ')},
+  PRIMARY KEY (workspaceId, capturedAt, sequence),
+  FOREIGN KEY (workspaceId, type, capturedAt, sequence)
+    REFERENCES captures (workspaceId, type, capturedAt, sequence)
+    ON UPDATE CASCADE ON DELETE CASCADE
+) STRICT, WITHOUT ROWID;
 
 CREATE TABLE drafts (
   sequence INTEGER PRIMARY KEY,

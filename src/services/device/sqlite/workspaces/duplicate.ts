@@ -4,7 +4,7 @@ import { InvalidRecordError } from '../../../repository/errors';
 import { STORED_CAPTURE_COLUMNS } from '../captures/rows';
 import type { Transaction } from '../database';
 import { STORED_SAVED_COPY_COLUMNS } from '../savedCopies/rows';
-import { SIGNATURE_COLUMNS } from '../search';
+import { SIGNATURE_KEY_COLUMNS, SIGNATURE_WORD_COLUMNS } from '../search';
 import { STORED_SOURCE_COLUMNS } from '../sources/rows';
 import { BOUND_IDS, selectSequenceBatches } from '../statements';
 import { STORED_TRAIL_COLUMNS } from '../trail/rows';
@@ -23,11 +23,6 @@ const COPIED_TABLES: CopiedTable[] = [
   { table: 'captures', columns: STORED_CAPTURE_COLUMNS },
 ];
 
-const SEARCH_TABLES: CopiedTable[] = [
-  { table: 'captureTexts', columns: ['foldedText'] },
-  { table: 'captureSignatures', columns: SIGNATURE_COLUMNS },
-];
-
 const CREATE_ID_MAP = `CREATE TEMP TABLE idMap (
   tableName TEXT, oldId TEXT, newId TEXT, PRIMARY KEY (oldId, tableName)
 ) WITHOUT ROWID`;
@@ -40,17 +35,26 @@ function getCopyExpression(table: string, column: string): string {
 }
 
 async function copySearchIndex(transaction: Transaction, sequences: number[]): Promise<void> {
-  for (const { table, columns } of SEARCH_TABLES) {
-    await transaction.execute(
-      `INSERT INTO ${table} (captureSequence, ${columns.join()})
-       SELECT copy.sequence, ${columns.join()} FROM captures AS original
-       JOIN idMap ON oldId = original.id AND tableName = 'captures'
-       JOIN captures AS copy ON copy.id = newId
-       JOIN ${table} ON captureSequence = original.sequence
-       WHERE original.sequence IN ${BOUND_IDS}`,
-      { ids: sequences },
-    );
-  }
+  const capturePairs = `captures AS original
+    CROSS JOIN idMap ON oldId = original.id AND tableName = 'captures'
+    CROSS JOIN captures AS copy ON copy.id = newId`;
+  await transaction.execute(
+    `INSERT INTO captureTexts (captureSequence, foldedText)
+     SELECT copy.sequence, foldedText FROM ${capturePairs}
+     CROSS JOIN captureTexts ON captureSequence = original.sequence
+     WHERE original.sequence IN ${BOUND_IDS}`,
+    { ids: sequences },
+  );
+
+  const qualifyKey = (table: string): string =>
+    SIGNATURE_KEY_COLUMNS.map((column) => `${table}.${column}`).join();
+  await transaction.execute(
+    `INSERT INTO captureSignatures (${SIGNATURE_KEY_COLUMNS.join()}, ${SIGNATURE_WORD_COLUMNS.join()})
+     SELECT ${qualifyKey('copy')}, ${SIGNATURE_WORD_COLUMNS.join()} FROM ${capturePairs}
+     CROSS JOIN captureSignatures ON (${qualifyKey('captureSignatures')}) = (${qualifyKey('original')})
+     WHERE original.sequence IN ${BOUND_IDS}`,
+    { ids: sequences },
+  );
 }
 
 /** The rows are copied inside SQLite. Only their sequence numbers and new ids cross the bridge. */
