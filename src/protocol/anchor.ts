@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { MAX_RIVAL_CONTEXT_COUNT, RIVAL_CONTEXT_LENGTH } from './anchorLimits';
 import {
   MAX_ANCHOR_CONTEXT_LENGTH,
   MAX_ANCHOR_TEXT_LENGTH,
@@ -24,6 +25,13 @@ export const textAnchorSchema = v.object({
   rivalScore: v.optional(integerSchema),
   /** As `rivalScore`, among the visible repetitions of `exact`. Absent when there were none. */
   duplicateScore: v.optional(integerSchema),
+  /** Folded text that stood beside similar passages near this one, and identifies them. */
+  rivalContexts: v.optional(
+    v.pipe(
+      v.array(v.pipe(v.string(), v.maxLength(RIVAL_CONTEXT_LENGTH))),
+      v.maxLength(MAX_RIVAL_CONTEXT_COUNT),
+    ),
+  ),
   /** Zero-based position among the visible repetitions that also share the whole context. */
   occurrenceIndex: v.optional(v.pipe(integerSchema, v.minValue(0))),
 });

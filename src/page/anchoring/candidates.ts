@@ -8,6 +8,8 @@ import { sliceBefore, type TextIndex, type TextSpan } from './textIndex';
 
 /** The penalty of a long quote in which every character differs. */
 export const MAX_QUOTE_PENALTY = 100;
+/** Text that differs more is another passage, whatever its context. */
+export const MAX_ERROR_RATE = 0.5;
 /** A longer insertion between the context and the quote is not part of the quote. */
 const MAX_EDGE_INSERTION = 8;
 /** Inserted text leaves the quote's own words intact, so it counts less than replaced text. */
@@ -23,6 +25,13 @@ export interface Candidate extends TextSpan {
   suffixScore: number;
   /** Matched context, less a penalty for the errors in the quote. */
   score: number;
+}
+
+interface SearchOptions {
+  /** A higher limit finds more candidates in repetitive text, and takes longer. */
+  maxGramCount: number;
+  /** Ends the search after a candidate for which it returns true. */
+  isSufficient?: (candidate: Candidate) => boolean;
 }
 
 interface Boundary {
@@ -50,6 +59,10 @@ export function createCandidate(
   const penalty = Math.ceil(Math.min(ERROR_PENALTY * errorCount, MAX_QUOTE_PENALTY * errorRate));
   const score = prefixScore + suffixScore - penalty;
   return { start, end, errorRate, prefixScore, suffixScore, score };
+}
+
+export function hasIntactContext({ prefix, suffix }: Pattern, candidate: Candidate): boolean {
+  return candidate.prefixScore === prefix.length && candidate.suffixScore === suffix.length;
 }
 
 /** Maps `patternOffset` to the text by aligning outwards from `run`. */
@@ -93,7 +106,7 @@ function findEdge(
   const inner = projectOffset(text, pattern, innerRun, patternOffset);
   const drift = Math.abs(outerRun.shift - innerRun.shift);
   const isContextAdjacent = drift <= MAX_EDGE_INSERTION + inner.errorCount;
-  return isContextAdjacent && outer.errorCount <= inner.errorCount ? outer.offset : inner.offset;
+  return isContextAdjacent && outer.errorCount < inner.errorCount ? outer.offset : inner.offset;
 }
 
 function countGapErrors(expected: string, actual: string): number {
@@ -131,18 +144,38 @@ function alignChain(text: string, pattern: Pattern, chain: CommonRun[]): Candida
     end: findEdge(text, pattern, quoteEnd, chain[lastInner + 1], chain[lastInner]),
   };
   if (span.start >= span.end) return null;
-  return createCandidate(text, pattern, span, countErrors(text, pattern, chain, span));
+  const errorCount = countErrors(text, pattern, chain, span);
+  if (errorCount > MAX_ERROR_RATE * pattern.quote.length) return null;
+  return createCandidate(text, pattern, span, errorCount);
 }
 
-/** Finds the spans of `index.folded` that resemble the quote or stand in its context. */
-export function* findCandidates(index: TextIndex, pattern: Pattern): Task<Candidate[]> {
-  const runs = yield* findCommonRuns(index, pattern.whole);
+/** Counts the quote's edge as covered by a run next to it, since a short edited quote has no run. */
+function isWorthAligning({ prefix, quote }: Pattern, chain: CommonRun[]): boolean {
+  const quoteEnd = prefix.length + quote.length;
+  let coverage = 0;
+  for (const { start, end } of chain) {
+    const overlap = Math.min(end, quoteEnd) - Math.max(start, prefix.length);
+    const isAdjacentContext = overlap > -MIN_RUN_LENGTH && end - start - overlap >= MIN_RUN_LENGTH;
+    coverage += Math.max(overlap, 0) + (isAdjacentContext ? MIN_RUN_LENGTH : 0);
+  }
+  return coverage >= MIN_CHAIN_COVERAGE * quote.length;
+}
+
+/** Finds the spans of `index.folded` that resemble the quote, likeliest first. */
+export function* findCandidates(
+  index: TextIndex,
+  pattern: Pattern,
+  { maxGramCount, isSufficient }: SearchOptions,
+): Task<Candidate[]> {
+  const runs = yield* findCommonRuns(index, pattern.whole, maxGramCount);
   yield;
   const minLength = Math.max(MIN_RUN_LENGTH, Math.ceil(MIN_CHAIN_COVERAGE * pattern.quote.length));
   const candidates: Candidate[] = [];
   for (const chain of chainRuns(runs, minLength)) {
+    if (!isWorthAligning(pattern, chain)) continue;
     const candidate = alignChain(index.folded, pattern, chain);
     if (candidate) candidates.push(candidate);
+    if (candidate && isSufficient?.(candidate)) break;
     yield;
   }
   return candidates;

@@ -1,20 +1,21 @@
 // Decides which candidate, if any, is the quote. Lengths and scores count folded characters.
 import type { TextAnchor } from '../../protocol/anchor';
-import { scoreTextAfter, scoreTextBefore, type Candidate } from './candidates';
+import { MAX_ERROR_RATE, scoreTextAfter, scoreTextBefore, type Candidate } from './candidates';
 import type { Pattern } from './pattern';
-import { sliceBefore, toTextSpan, type TextIndex, type TextSpan } from './textIndex';
+import { hasRivalContext } from './rivalContexts';
+import { isOverlapping, sliceBefore, toTextSpan, type TextIndex, type TextSpan } from './textIndex';
 
 /** A side of the context agrees when this much of it matches: about three words. */
 const MIN_SIDE_SCORE = 16;
 /** The highest error rate of a quote, by the number of sides whose context agrees. */
-export const MAX_ERROR_RATES = [0.15, 0.3, 0.5];
+const MAX_ERROR_RATES = [0.15, 0.3, MAX_ERROR_RATE];
 /** This much quote and context is unlikely to recur by chance: about six words. */
 const MIN_EVIDENCE = 28;
 /** An edited quote, or one whose duplicates are unknown, needs this length to stand alone. */
 const MIN_STANDALONE_LENGTH = 48;
 /** How much a rival's score can rise through unrelated edits around it. */
 const RIVAL_MARGIN = 8;
-/** An ideograph, kana or jamo pair carries as much information as several Latin letters. */
+/** An ideograph or kana carries as much information as several Latin letters. */
 const CJK_WEIGHT = 3;
 const CJK_PATTERN = /[\u3040-\u9fff]{2}/;
 
@@ -41,11 +42,13 @@ function isFormerNeighbor(text: string, pattern: Pattern, candidate: Candidate):
   const tieBreaker = errorRate > 0 ? 1 : 0;
   const head = whole.slice(prefix.length, prefix.length + suffix.length);
   const tail = sliceBefore(whole, prefix.length + quote.length, prefix.length);
+  const nextScore = suffixScore < suffix.length ? scoreTextAfter(text, start, suffix) : 0;
+  const previousScore = prefixScore < prefix.length ? scoreTextBefore(text, end, prefix) : 0;
   return (
-    scoreTextAfter(text, start, suffix) >
-      Math.max(MIN_SIDE_SCORE, suffixScore, scoreTextAfter(text, start, head) - tieBreaker) ||
-    scoreTextBefore(text, end, prefix) >
-      Math.max(MIN_SIDE_SCORE, prefixScore, scoreTextBefore(text, end, tail) - tieBreaker)
+    (nextScore > Math.max(MIN_SIDE_SCORE, suffixScore) &&
+      nextScore + tieBreaker > scoreTextAfter(text, start, head)) ||
+    (previousScore > Math.max(MIN_SIDE_SCORE, prefixScore) &&
+      previousScore + tieBreaker > scoreTextBefore(text, end, tail))
   );
 }
 
@@ -67,7 +70,27 @@ function isAcceptable(
   const isVisibleExact = errorRate === 0 && !isSpanHidden(index, candidate);
   const scoreToBeat = isVisibleExact ? anchor.duplicateScore : anchor.rivalScore;
   if (scoreToBeat !== undefined && score <= scoreToBeat + RIVAL_MARGIN) return false;
-  return !isFormerNeighbor(index.folded, pattern, candidate);
+  return (
+    !hasRivalContext(index.folded, anchor, pattern, candidate) &&
+    !isFormerNeighbor(index.folded, pattern, candidate)
+  );
+}
+
+/** An imported anchor records no rivals, so its candidate must outscore those of the current page. */
+function isAmbiguous(
+  index: TextIndex,
+  pattern: Pattern,
+  candidate: Candidate,
+  candidates: Candidate[],
+): boolean {
+  if (candidate.errorRate === 0 && pattern.quote.length >= MIN_STANDALONE_LENGTH) return false;
+  return candidates.some(
+    (other) =>
+      !isOverlapping(other, candidate) &&
+      other.errorRate <= candidate.errorRate + MAX_ERROR_RATES[0] &&
+      other.score + RIVAL_MARGIN >= candidate.score &&
+      !isSpanHidden(index, other),
+  );
 }
 
 /** Returns the candidate that is the anchor's passage, or null if none has enough evidence. */
@@ -92,5 +115,7 @@ export function chooseCandidate(
           other.score >= best.score / 2 &&
           isSpanHidden(index, best))),
   );
-  return replacement ?? best;
+  const chosen = replacement ?? best;
+  const isImported = anchor.rivalScore === undefined;
+  return isImported && isAmbiguous(index, pattern, chosen, candidates) ? null : chosen;
 }

@@ -5,9 +5,8 @@ const GRAM_LENGTH = 8;
 const GRAM_STRIDE = 4;
 /** The shortest common substring that always contains a sampled n-gram. */
 export const MIN_RUN_LENGTH = GRAM_LENGTH + GRAM_STRIDE - 1;
-/** A more frequent n-gram says little about position. Skipping it keeps the search linear. */
-const MAX_BUCKET_SIZE = 32;
-const GRAMS_PER_STEP = 4096;
+const GRAMS_PER_STEP = 2048;
+const HASH_MULTIPLIER = 0x2c1b3c6d;
 
 /** A chained hash table of the n-grams that start at every `GRAM_STRIDE`th offset. */
 interface GramTable {
@@ -28,19 +27,25 @@ export interface CommonRun {
 
 const gramTables = new WeakMap<TextIndex, GramTable>();
 
-function getBucket(text: string, offset: number, bucketCount: number): number {
-  let hash = 0;
-  for (let index = offset; index < offset + GRAM_LENGTH; index++) {
-    hash = (hash * 31 + text.charCodeAt(index)) & 0xffffff;
-  }
-  return hash % bucketCount;
+/** Each code unit is shifted out of the 32-bit hash after `GRAM_LENGTH` more have been added. */
+function rollHash(hash: number, code: number): number {
+  return ((hash << (32 / GRAM_LENGTH)) + Math.imul(code, HASH_MULTIPLIER)) | 0;
+}
+
+/** `bucketCount` is a power of two. */
+function getBucket(hash: number, bucketCount: number): number {
+  return Math.imul(hash, HASH_MULTIPLIER) >>> Math.clz32(bucketCount - 1);
 }
 
 function insertGrams(table: GramTable, text: string, firstGram: number): void {
   const { lastGrams, previousGrams, bucketSizes } = table;
   const endGram = Math.min(previousGrams.length, firstGram + GRAMS_PER_STEP);
+  let offset = (firstGram - 1) * GRAM_STRIDE;
+  let hash = 0;
   for (let gram = firstGram; gram < endGram; gram++) {
-    const bucket = getBucket(text, (gram - 1) * GRAM_STRIDE, lastGrams.length);
+    const gramEnd = (gram - 1) * GRAM_STRIDE + GRAM_LENGTH;
+    while (offset < gramEnd) hash = rollHash(hash, text.charCodeAt(offset++));
+    const bucket = getBucket(hash, lastGrams.length);
     previousGrams[gram] = lastGrams[bucket];
     lastGrams[bucket] = gram;
     bucketSizes[bucket]++;
@@ -49,7 +54,7 @@ function insertGrams(table: GramTable, text: string, firstGram: number): void {
 
 function* buildGramTable(text: string): Task<GramTable> {
   const gramCount = Math.max(0, Math.floor((text.length - GRAM_LENGTH) / GRAM_STRIDE) + 1);
-  const bucketCount = 2 * gramCount + 1;
+  const bucketCount = 4 << Math.log2(gramCount + 1);
   const table = {
     lastGrams: new Int32Array(bucketCount),
     previousGrams: new Int32Array(gramCount + 1),
@@ -62,13 +67,20 @@ function* buildGramTable(text: string): Task<GramTable> {
   return table;
 }
 
-function collectRuns(table: GramTable, text: string, pattern: string): CommonRun[] {
+function collectRuns(
+  table: GramTable,
+  text: string,
+  pattern: string,
+  maxGramCount: number,
+): CommonRun[] {
   const { lastGrams, previousGrams, bucketSizes } = table;
   const runs: CommonRun[] = [];
   const runEndsByShift = new Map<number, number>();
-  for (let offset = 0; offset + GRAM_LENGTH <= pattern.length; offset++) {
-    const bucket = getBucket(pattern, offset, lastGrams.length);
-    if (bucketSizes[bucket] > MAX_BUCKET_SIZE) continue;
+  let hash = 0;
+  for (let offset = 1 - GRAM_LENGTH; offset + GRAM_LENGTH <= pattern.length; offset++) {
+    hash = rollHash(hash, pattern.charCodeAt(offset + GRAM_LENGTH - 1));
+    const bucket = getBucket(hash, lastGrams.length);
+    if (offset < 0 || bucketSizes[bucket] > maxGramCount) continue;
     for (let gram = lastGrams[bucket]; gram > 0; gram = previousGrams[gram]) {
       const shift = (gram - 1) * GRAM_STRIDE - offset;
       if ((runEndsByShift.get(shift) ?? 0) > offset) continue;
@@ -92,9 +104,16 @@ function collectRuns(table: GramTable, text: string, pattern: string): CommonRun
   return runs;
 }
 
-/** Finds the runs of at least `MIN_RUN_LENGTH` that `pattern` shares with `index.folded`. */
-export function* findCommonRuns(index: TextIndex, pattern: string): Task<CommonRun[]> {
+/**
+ * Finds the runs of at least `MIN_RUN_LENGTH` that `pattern` shares with `index.folded`. An n-gram
+ * that was sampled more than `maxGramCount` times is skipped, which keeps the search linear.
+ */
+export function* findCommonRuns(
+  index: TextIndex,
+  pattern: string,
+  maxGramCount: number,
+): Task<CommonRun[]> {
   const table = gramTables.get(index) ?? (yield* buildGramTable(index.folded));
   gramTables.set(index, table);
-  return collectRuns(table, index.folded, pattern);
+  return collectRuns(table, index.folded, pattern, maxGramCount);
 }

@@ -1,27 +1,29 @@
 import type { TextAnchor } from '../../protocol/anchor';
 import { MAX_ANCHOR_CONTEXT_LENGTH, MAX_ANCHOR_TEXT_LENGTH } from '../../protocol/constants';
 import { createCandidate, findCandidates, MAX_QUOTE_PENALTY, type Candidate } from './candidates';
-import { isSpanHidden, MAX_ERROR_RATES } from './chooseCandidate';
+import { isSpanHidden } from './chooseCandidate';
 import { findIntactSpans, MAX_OCCURRENCE_COUNT } from './locateAnchors';
 import { createPattern, type Pattern } from './pattern';
+import { listRivalContexts } from './rivalContexts';
 import { runInSlices, type Task } from './slices';
 import {
   findOccurrences,
+  isOverlapping,
   toFoldedSpan,
   toTextSpan,
   type TextIndex,
   type TextSpan,
 } from './textIndex';
-import { collapseWhiteSpace } from './typography';
+import { collapseWhiteSpace, removeLoneSurrogates } from './typography';
 
 /** Folded characters on each side. A longer context is tried while another span scores too well. */
 const CONTEXT_LENGTHS = [64, 160, 480];
 /** How far the quote must outscore every other span, so that it still wins after edits. */
-const MIN_LEAD = 72;
-
-function removeLoneSurrogates(text: string): string {
-  return text.replace(/\p{Cs}/gu, '');
-}
+const MIN_LEAD = 80;
+/** A nearer span aligns with the quote's own context, so its score says nothing about it. */
+const MIN_RIVAL_DISTANCE = 10;
+/** Higher than when locating, so that no rival which is found later is overlooked now. */
+const MAX_GRAM_COUNT = 32;
 
 function readAnchor(index: TextIndex, foldedSpan: TextSpan, contextLength: number): TextAnchor {
   const { text, textOffsets, folded } = index;
@@ -41,16 +43,16 @@ function readAnchor(index: TextIndex, foldedSpan: TextSpan, contextLength: numbe
 function* findRivals(index: TextIndex, pattern: Pattern, ownSpan: TextSpan): Task<Candidate[]> {
   const { folded } = index;
   const { prefix, quote, suffix } = pattern;
-  const candidates = yield* findCandidates(index, pattern);
+  const candidates = yield* findCandidates(index, pattern, { maxGramCount: MAX_GRAM_COUNT });
   for (const start of findOccurrences(folded, quote, MAX_OCCURRENCE_COUNT)) {
     candidates.push(createCandidate(folded, pattern, { start, end: start + quote.length }, 0));
     yield;
   }
   return candidates.filter(
-    ({ start, end, errorRate, score }) =>
-      (end <= ownSpan.start || start >= ownSpan.end) &&
-      errorRate <= Math.max(...MAX_ERROR_RATES) &&
-      score < prefix.length + suffix.length,
+    (candidate) =>
+      !isOverlapping(candidate, ownSpan) &&
+      Math.abs(candidate.start - ownSpan.start) >= MIN_RIVAL_DISTANCE &&
+      candidate.score < prefix.length + suffix.length,
   );
 }
 
@@ -65,11 +67,12 @@ function* createAnchor(index: TextIndex, span: TextSpan): Task<TextAnchor | null
   for (const contextLength of CONTEXT_LENGTHS) {
     anchor = readAnchor(index, ownSpan, contextLength);
     if (anchor.exact.length > MAX_ANCHOR_TEXT_LENGTH) return null;
-    const pattern = yield* createPattern(anchor);
+    const pattern = createPattern(anchor);
     const rivals = yield* findRivals(index, pattern, ownSpan);
     const duplicate = rivals
       .sort((first, second) => second.score - first.score)
       .find((rival) => rival.errorRate === 0 && !isSpanHidden(index, rival));
+    const rivalContexts = listRivalContexts(index.folded, pattern, ownSpan, rivals);
     const intactSpans = findIntactSpans(index, pattern, MAX_OCCURRENCE_COUNT);
     const occurrenceIndex = intactSpans.filter(
       (intactSpan) => intactSpan.start < ownSpan.start && !isSpanHidden(index, intactSpan),
@@ -77,6 +80,7 @@ function* createAnchor(index: TextIndex, span: TextSpan): Task<TextAnchor | null
 
     anchor.rivalScore = getBestScore(rivals);
     if (duplicate) anchor.duplicateScore = duplicate.score;
+    if (rivalContexts.length > 0) anchor.rivalContexts = rivalContexts;
     if (occurrenceIndex > 0) anchor.occurrenceIndex = occurrenceIndex;
     const lead = pattern.prefix.length + pattern.suffix.length - anchor.rivalScore;
     if (intactSpans.length <= 1 && lead >= MIN_LEAD) break;

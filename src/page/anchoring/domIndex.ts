@@ -1,3 +1,4 @@
+import { isElement, isText } from '../selection/flatTree';
 import { isNodeVisible } from './nodeVisibility';
 import { runInSlices, type Task } from './slices';
 import { findLowerBound, indexText, type TextIndex, type TextSpan } from './textIndex';
@@ -81,11 +82,10 @@ function visitText(traversal: Traversal, node: Text): void {
 function visitNodes(traversal: Traversal): void {
   for (let count = 0; count < NODES_PER_STEP && traversal.stack.length > 0; count++) {
     const node = traversal.stack.pop();
-    const nodeType = node?.nodeType;
-    if (nodeType === Node.TEXT_NODE) visitText(traversal, node as Text);
-    else if (nodeType === Node.ELEMENT_NODE) visitElement(traversal, node as Element);
-    else if (node) pushChildren(traversal, node);
-    else traversal.needsSeparator = true;
+    if (!node) traversal.needsSeparator = true;
+    else if (isText(node)) visitText(traversal, node);
+    else if (isElement(node)) visitElement(traversal, node);
+    else pushChildren(traversal, node);
   }
 }
 

@@ -1,13 +1,22 @@
 import type { TextAnchor } from '../../protocol/anchor';
-import { findCandidates } from './candidates';
+import { findCandidates, hasIntactContext } from './candidates';
 import { chooseCandidate, isSpanHidden } from './chooseCandidate';
 import { createPattern, type Pattern } from './pattern';
 import { runInSlices, type Task } from './slices';
-import { findOccurrences, toTextSpan, type TextIndex, type TextSpan } from './textIndex';
+import {
+  findOccurrences,
+  sliceBefore,
+  toTextSpan,
+  type TextIndex,
+  type TextSpan,
+} from './textIndex';
 import { expandToTokenEdges } from './tokenEdges';
 import { collapseWhiteSpace, isSameWording } from './typography';
 
 export const MAX_OCCURRENCE_COUNT = 1000;
+/** Enough to tell a full stop from a decimal point. */
+const EDGE_LENGTH = 2;
+const MAX_GRAM_COUNT = 10;
 
 export interface AnchorMatch extends TextSpan {
   /** Whether the text differs from the quote by more than typography and white space. */
@@ -22,19 +31,38 @@ export function findIntactSpans(index: TextIndex, pattern: Pattern, limit: numbe
   });
 }
 
-function createMatch(index: TextIndex, anchor: TextAnchor, foldedSpan: TextSpan): AnchorMatch {
-  const { start, end } = expandToTokenEdges(index.text, toTextSpan(index, foldedSpan), anchor);
-  const currentText = collapseWhiteSpace(index.text.slice(start, end));
-  return { start, end, isChanged: !isSameWording(currentText, anchor.exact) };
+/** Whether `span` of `folded` has the same neighbouring characters as the quote had. */
+function hasSameEdges(folded: string, { prefix, suffix }: Pattern, span: TextSpan): boolean {
+  return (
+    sliceBefore(folded, span.start, EDGE_LENGTH) === prefix.slice(-EDGE_LENGTH) &&
+    folded.slice(span.end, span.end + EDGE_LENGTH) === suffix.slice(0, EDGE_LENGTH)
+  );
+}
+
+function createMatch(
+  index: TextIndex,
+  anchor: TextAnchor,
+  pattern: Pattern,
+  foldedSpan: TextSpan,
+): AnchorMatch {
+  const span = toTextSpan(index, foldedSpan);
+  const { start, end } = hasSameEdges(index.folded, pattern, foldedSpan)
+    ? span
+    : expandToTokenEdges(index.text, span, anchor);
+  const isChanged =
+    index.folded.slice(foldedSpan.start, foldedSpan.end) !== pattern.quote ||
+    !isSameWording(collapseWhiteSpace(index.text.slice(start, end)), anchor.exact);
+  return { start, end, isChanged };
 }
 
 /** Whether `foldedSpan` has the wording of `exact` and consists of whole words. */
 function isWholeQuote(index: TextIndex, exact: string, foldedSpan: TextSpan): boolean {
-  return !createMatch(index, { exact, prefix: ' ', suffix: ' ' }, foldedSpan).isChanged;
+  const anchor = { exact, prefix: ' ', suffix: ' ' };
+  const { start, end } = expandToTokenEdges(index.text, toTextSpan(index, foldedSpan), anchor);
+  return isSameWording(index.text.slice(start, end), exact);
 }
 
-function* findSpan(index: TextIndex, anchor: TextAnchor): Task<TextSpan | null> {
-  const pattern = yield* createPattern(anchor);
+function* findSpan(index: TextIndex, anchor: TextAnchor, pattern: Pattern): Task<TextSpan | null> {
   if (!pattern.quote) return null;
   const hasContext = pattern.whole !== pattern.quote;
   const [firstSpan] = findIntactSpans(index, pattern, 1);
@@ -48,13 +76,21 @@ function* findSpan(index: TextIndex, anchor: TextAnchor): Task<TextSpan | null> 
       : (spans.find((span) => isWholeQuote(index, anchor.exact, span)) ?? spans[0]);
     if (span) return span;
   }
-  const candidates = yield* findCandidates(index, pattern);
+  const candidates = yield* findCandidates(index, pattern, {
+    maxGramCount: MAX_GRAM_COUNT,
+    isSufficient: (candidate) =>
+      anchor.rivalScore !== undefined &&
+      hasIntactContext(pattern, candidate) &&
+      !isSpanHidden(index, candidate),
+  });
   return chooseCandidate(index, anchor, pattern, candidates) ?? firstSpan ?? null;
 }
 
 function* locateAnchor(index: TextIndex, anchor: TextAnchor): Task<AnchorMatch | null> {
-  const span = yield* findSpan(index, anchor);
-  const match = span && createMatch(index, anchor, span);
+  yield;
+  const pattern = createPattern(anchor);
+  const span = yield* findSpan(index, anchor, pattern);
+  const match = span && createMatch(index, anchor, pattern, span);
   if (!anchor.visibleText || (match && !match.isChanged)) return match;
   // A reader view of the page lacks the hidden text that `exact` contains.
   const { visibleText, ...rest } = anchor;

@@ -1,6 +1,5 @@
 import type { TextAnchor } from '../../protocol/anchor';
 import { createPattern } from './pattern';
-import { runInSlices } from './slices';
 import { findOccurrences, toTextSpan, type TextIndex, type TextSpan } from './textIndex';
 
 /** Folded characters of each neighbour that must be intact. */
@@ -12,8 +11,8 @@ const MAX_GROWTH = 1000;
  * Returns the span that now stands between the anchor's prefix and suffix, or null if it is empty or
  * they cannot be identified.
  */
-export async function locateGap(index: TextIndex, anchor: TextAnchor): Promise<TextSpan | null> {
-  const { prefix, quote, suffix } = await runInSlices(createPattern(anchor));
+export function locateGap(index: TextIndex, anchor: TextAnchor): TextSpan | null {
+  const { prefix, quote, suffix } = createPattern(anchor);
   if (!prefix || !suffix) return null;
   for (const before of [prefix, prefix.slice(-NEIGHBOR_LENGTH)]) {
     const offsets = findOccurrences(index.folded, before, 2);

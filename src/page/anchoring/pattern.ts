@@ -1,6 +1,5 @@
 import type { TextAnchor } from '../../protocol/anchor';
-import type { Task } from './slices';
-import { indexText, toFoldedSpan } from './textIndex';
+import { foldSlice } from './foldText';
 
 /** An anchor in folded form. */
 export interface Pattern {
@@ -11,17 +10,12 @@ export interface Pattern {
   suffix: string;
 }
 
-export function* createPattern({ prefix, exact, suffix }: TextAnchor): Task<Pattern> {
-  const index = yield* indexText(prefix + exact + suffix);
-  const whole = index.folded;
-  const { start, end } = toFoldedSpan(index, {
-    start: prefix.length,
-    end: prefix.length + exact.length,
-  });
-  return {
-    whole,
-    prefix: whole.slice(0, start),
-    quote: whole.slice(start, end),
-    suffix: whole.slice(end),
-  };
+export function createPattern(anchor: TextAnchor): Pattern {
+  const text = anchor.prefix + anchor.exact + anchor.suffix;
+  const quoteStart = anchor.prefix.length;
+  const quoteEnd = quoteStart + anchor.exact.length;
+  const prefix = foldSlice(text, 0, quoteStart);
+  const quote = foldSlice(text, quoteStart, quoteEnd);
+  const suffix = foldSlice(text, quoteEnd, text.length);
+  return { whole: [prefix, quote, suffix].join(''), prefix, quote, suffix };
 }

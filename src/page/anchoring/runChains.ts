@@ -1,9 +1,13 @@
-import type { CommonRun } from './commonRuns';
+import { MIN_RUN_LENGTH, type CommonRun } from './commonRuns';
 
 // A chain scores `MATCH_REWARD` for each character in its runs, and pays for the text between them.
 const MATCH_REWARD = 10;
 const REPLACEMENT_COST = 1;
+/** A clean insertion or deletion, such as a new paragraph, leaves no gap on the other side. */
 const INSERTION_COST = 2;
+const MAX_CLEAN_GAP = 3;
+/** Any other change of alignment may be a jump to another copy of repeated text. */
+const JUMP_COST = 6;
 /** How many earlier runs are considered as the predecessor of a run. */
 const BEAM_WIDTH = 12;
 const MAX_CHAIN_COUNT = 24;
@@ -22,7 +26,8 @@ function scoreExtension({ run: previous, score }: Link, run: CommonRun): number 
   const gap = Math.min(patternGap, patternGap + drift);
   const addedLength = run.end - run.start + Math.min(gap, 0);
   if (run.start <= previous.start || addedLength <= 0) return 0;
-  const cost = REPLACEMENT_COST * Math.max(gap, 0) + INSERTION_COST * Math.abs(drift);
+  const driftCost = Math.abs(gap) <= MAX_CLEAN_GAP ? INSERTION_COST : JUMP_COST;
+  const cost = REPLACEMENT_COST * Math.max(gap, 0) + driftCost * Math.abs(drift);
   return score + MATCH_REWARD * addedLength - cost;
 }
 
@@ -38,7 +43,11 @@ function linkRuns(runs: CommonRun[]): Link[] {
     for (let index = 0; index < beam.length; index++) {
       const previous = beam[index];
       const distance = run.start + run.shift - (previous.run.end + previous.run.shift);
-      const value = previous.score - REPLACEMENT_COST * distance;
+      // The beam keeps the runs that are long or near, while they can still pay for the distance.
+      const value =
+        previous.score > REPLACEMENT_COST * distance
+          ? (previous.run.end - previous.run.start) / Math.max(distance, MIN_RUN_LENGTH)
+          : 0;
       if (index === 0 || value < weakestValue) {
         weakestIndex = index;
         weakestValue = value;

@@ -7,6 +7,7 @@ import { getPageIndex } from './pageIndex';
 import { runInSlices, type Task } from './slices';
 import { toFoldedSpan, type TextSpan } from './textIndex';
 import { findVisibleOffset, listRunWords } from './textRuns';
+import { removeLoneSurrogates } from './typography';
 
 /** Words per term of the quote and of its context, in the order tried: short links are preferred. */
 const TERM_WORD_COUNTS = [
@@ -88,10 +89,7 @@ function formatDirective(text: string, { prefix, start, end, suffix }: Terms): s
   // A hyphen is directive syntax, and brackets or final punctuation confuse link detectors.
   const encodeTerm = (span: TextSpan): string =>
     encodeURIComponent(
-      text
-        .slice(span.start, span.end)
-        .replace(/[ \t\r\n]+/g, ' ')
-        .replace(/\p{Cs}/gu, ''),
+      removeLoneSurrogates(text.slice(span.start, span.end)).replace(/[ \t\r\n]+/g, ' '),
     ).replace(/[-.!'()*]/g, (mark) => `%${mark.charCodeAt(0).toString(16).toUpperCase()}`);
   return [
     prefix && `${encodeTerm(prefix)}-`,

@@ -1,5 +1,5 @@
+import { CHUNK_LENGTH, foldChunk, MAX_EXPANSION } from './foldText';
 import { runInSlices, type Task } from './slices';
-import { foldCharacter } from './typography';
 
 /** A half-open interval of UTF-16 offsets. */
 export interface TextSpan {
@@ -17,61 +17,18 @@ export interface TextIndex {
   isHidden?: (span: TextSpan) => boolean;
 }
 
-const CHUNK_LENGTH = 4096;
-/** Covers `ﬃ` and Hangul syllables. The few longer decompositions are cut. */
-const MAX_EXPANSION = 3;
-const HYPHEN_CODE = 0x2d;
-
-// Entries of `foldedCodes` that are not code units. Control characters never survive folding.
-const UNKNOWN = 0;
-const REMOVED = 1;
-const EXPANDED = 2;
-
-/** Memoizes `foldCharacter` by code unit. */
-const foldedCodes = new Uint16Array(0x10000);
-const expansions = new Map<number, string>();
-const chunkCodes = new Uint16Array(CHUNK_LENGTH * MAX_EXPANSION);
-
-function memoizeFoldedCode(code: number): number {
-  const folded = foldCharacter(String.fromCharCode(code));
-  if (folded.length > 1) {
-    expansions.set(code, folded.slice(0, MAX_EXPANSION));
-    foldedCodes[code] = EXPANDED;
-  } else {
-    foldedCodes[code] = folded ? folded.charCodeAt(0) : REMOVED;
-  }
-  return foldedCodes[code];
-}
-
-/** Folds the chunk of `text` at `start`, and writes the source of each code unit to `offsets`. */
-function foldChunk(text: string, start: number, offsets: Int32Array): string {
-  const end = Math.min(text.length, start + CHUNK_LENGTH);
-  let length = 0;
-  let previousCode = start > 0 ? foldedCodes[text.charCodeAt(start - 1)] : REMOVED;
-  for (let offset = start; offset < end; offset++) {
-    const sourceCode = text.charCodeAt(offset);
-    const code = foldedCodes[sourceCode] || memoizeFoldedCode(sourceCode);
-    if (code === EXPANDED) {
-      const expansion = expansions.get(sourceCode)!;
-      for (let index = 0; index < expansion.length; index++) {
-        chunkCodes[length] = expansion.charCodeAt(index);
-        offsets[length++] = offset;
-      }
-    } else if (code !== REMOVED && (code !== HYPHEN_CODE || previousCode !== HYPHEN_CODE)) {
-      chunkCodes[length] = code;
-      offsets[length++] = offset;
-    }
-    previousCode = code;
-  }
-  return Reflect.apply(String.fromCharCode, null, chunkCodes.subarray(0, length));
-}
-
 export function* indexText(text: string): Task<TextIndex> {
-  const textOffsets = new Int32Array(text.length * MAX_EXPANSION + 1);
+  const headroom = Math.min(text.length, CHUNK_LENGTH) * MAX_EXPANSION + 1;
+  let textOffsets = new Int32Array(text.length + headroom);
   const chunks: string[] = [];
   let length = 0;
   for (let start = 0; start < text.length; start += CHUNK_LENGTH) {
-    const chunk = foldChunk(text, start, textOffsets.subarray(length));
+    if (length + headroom > textOffsets.length) {
+      const grownOffsets = new Int32Array(2 * textOffsets.length);
+      grownOffsets.set(textOffsets);
+      textOffsets = grownOffsets;
+    }
+    const chunk = foldChunk(text, start, text.length, textOffsets.subarray(length));
     chunks.push(chunk);
     length += chunk.length;
     yield;
@@ -82,6 +39,10 @@ export function* indexText(text: string): Task<TextIndex> {
 
 export function createTextIndex(text: string): Promise<TextIndex> {
   return runInSlices(indexText(text));
+}
+
+export function isOverlapping(first: TextSpan, second: TextSpan): boolean {
+  return first.start < second.end && second.start < first.end;
 }
 
 /** Returns the index of the first of `sortedValues` that is at least `value`. */

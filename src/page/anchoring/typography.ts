@@ -31,6 +31,10 @@ export function isSameWording(first: string, second: string): boolean {
   return first === second || normalizeTypography(first) === normalizeTypography(second);
 }
 
+export function removeLoneSurrogates(text: string): string {
+  return text.replace(/\p{Cs}/gu, '');
+}
+
 export function collapseWhiteSpace(text: string): string {
   return text.replace(/\s{2,}|[^\S ]/g, ' ');
 }

@@ -8,7 +8,6 @@ import type { TextDocument, TextSnapshot } from '../highlights/textDocument';
 const PAINTED_MATCH_RADIUS = 250;
 
 interface Search {
-  query: string;
   snapshot: TextSnapshot;
   spans: TextSpan[];
   activeIndex: number;
@@ -36,16 +35,13 @@ export function createFindHandlers(
     if (!query) return null;
     const snapshot = await textDocument.getSnapshot();
     if (query !== currentQuery) return null;
-    if (search?.query === query && search.snapshot.index === snapshot.index) return search;
+    if (search?.snapshot.index === snapshot.index) return search;
     const spans = await findQuery(snapshot.index, query);
     if (query !== currentQuery) return null;
-    const previousIndex = search?.query === query ? search.activeIndex : 0;
-    search = {
-      query,
-      snapshot,
-      spans,
-      activeIndex: previousIndex < spans.length ? previousIndex : 0,
-    };
+    const readingOffset = snapshot.getReadingOffset?.() ?? 0;
+    const activeIndex =
+      search?.activeIndex ?? spans.findIndex(({ start }) => start >= readingOffset);
+    search = { snapshot, spans, activeIndex: spans[activeIndex] ? activeIndex : 0 };
     return search;
   }
 

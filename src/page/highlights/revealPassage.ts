@@ -65,7 +65,7 @@ export function createRevealPassageHandler(
     latestPassage = passage;
     const { snapshot, match } = await waitForPassage(textDocument, passage);
     if (!match) {
-      const gap = await locateGap(snapshot.index, passage.anchor);
+      const gap = locateGap(snapshot.index, passage.anchor);
       return { status: 'missing', currentText: gap ? readCurrentText(snapshot, gap) : '' };
     }
     if (passage === latestPassage) await showSpan(snapshot, match);

@@ -23,6 +23,24 @@ export function expandAncestors(node: Node): void {
   if (frame) expandAncestors(frame);
 }
 
+function isContained(target: DOMRect, { top, right, bottom, left }: DOMRect): boolean {
+  return (
+    target.top >= top && target.right <= right && target.bottom <= bottom && target.left >= left
+  );
+}
+
+/** In Chromium only `scrollIntoView` pans a pinch-zoomed view, and it aligns elements, not ranges. */
+function panZoomedView(element: Element, target: DOMRect): void {
+  const { left, width } = element.getBoundingClientRect();
+  const position = (target.left - left) / width;
+  const laterAlignment = position < 2 / 3 ? 'center' : 'end';
+  element.scrollIntoView({
+    block: 'center',
+    inline: position < 1 / 3 ? 'start' : laterAlignment,
+    behavior: 'instant',
+  });
+}
+
 /** Scrolls without animation, which suits reduced motion and overrides a page's smooth scrolling. */
 function centerTarget(scroller: Element | Window, viewport: DOMRect, target: DOMRect): void {
   const topMargin = Math.max(
@@ -45,9 +63,10 @@ function scrollAncestors(node: Node, measureTarget: () => DOMRect): void {
   for (const element of listEnclosingElements(node)) {
     const isOverflowing =
       element.scrollHeight > element.clientHeight || element.scrollWidth > element.clientWidth;
-    if (isOverflowing && element !== scrollingElement) {
-      centerTarget(element, element.getBoundingClientRect(), measureTarget());
-    }
+    if (!isOverflowing || element === scrollingElement) continue;
+    const viewport = element.getBoundingClientRect();
+    const target = measureTarget();
+    if (!isContained(target, viewport)) centerTarget(element, viewport, target);
   }
   const { offsetLeft, offsetTop, width, height } = defaultView.visualViewport;
   centerTarget(defaultView, new DOMRect(offsetLeft, offsetTop, width, height), measureTarget());
@@ -63,9 +82,14 @@ function scrollAncestors(node: Node, measureTarget: () => DOMRect): void {
 
 /** Brings `range` into view through every scroller and frame around it. */
 export function scrollToRange(range: Range): void {
-  // Text that the page hides has no rectangle, so its nearest rendered ancestor stands in.
-  const target = [range, ...listEnclosingElements(range.startContainer)].find(
+  const element = listEnclosingElements(range.startContainer).find(
     (candidate) => candidate.getClientRects().length > 0,
   );
-  if (target) scrollAncestors(range.startContainer, () => target.getBoundingClientRect());
+  if (!element) return;
+  // Text that the page hides has no rectangle, so its nearest rendered ancestor stands in.
+  const target = range.getClientRects().length > 0 ? range : element;
+  if (visualViewport && visualViewport.width < document.documentElement.clientWidth - 1) {
+    panZoomedView(element, target.getBoundingClientRect());
+  }
+  scrollAncestors(range.startContainer, () => target.getBoundingClientRect());
 }

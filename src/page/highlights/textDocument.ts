@@ -11,6 +11,8 @@ export interface TextSnapshot {
   scrollToSpan(span: TextSpan): void | Promise<void>;
   /** Returns `span` as it would be quoted. */
   readText(span: TextSpan): string;
+  /** Returns the offset at which the view starts, where a new search begins. The default is 0. */
+  getReadingOffset?(): number;
 }
 
 /** What highlights and find need from a web page or a PDF. */
