@@ -51,7 +51,7 @@ export function AddressField(): ReactElement {
   }, [isEditing]);
 
   function setDraft(addressDraft: string): void {
-    store.setState({ addressDraft });
+    store.setState({ addressDraft, refusedAddress: null });
   }
 
   function clearDraft(): void {

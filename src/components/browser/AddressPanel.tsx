@@ -3,13 +3,16 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { SPACE } from '../../design/layout';
-import { useServices } from '../../hooks/appContext';
+import { useServices, useSetting } from '../../hooks/appContext';
 import { useBrowser, useBrowserState } from '../../hooks/browser/browserContext';
 import { PICK_PDF_LABEL, usePickPdf } from '../../hooks/browser/usePickPdf';
 import { useQuery } from '../../hooks/useQuery';
 import { useTheme } from '../../hooks/useTheme';
 import { parseWorkIdentifier } from '../../lib/address/identifiers';
+import { resolveAddress } from '../../lib/address/resolveAddress';
+import { UNSUPPORTED_LINK_MESSAGE } from '../../lib/messages';
 import { decodePathSegment, formatUrl, getDomain } from '../../lib/urls';
+import { ErrorText } from '../ui/ErrorText';
 import { FormScrollView } from '../ui/FormScrollView';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
@@ -44,16 +47,28 @@ function PageActions(): ReactElement {
   );
 }
 
-function WorkSuggestion({ searchText }: { searchText: string }): ReactElement | null {
+/** The work that the text identifies, if any, and what submitting the text would open. */
+function TypedDestinations({ searchText }: { searchText: string }): ReactElement | null {
+  const address = resolveAddress(searchText, useSetting('searchEngine'));
   const work = parseWorkIdentifier(searchText);
-  if (!work) return null;
+  if (!('url' in address)) return null;
   return (
     <RowGroup>
+      {work && (
+        <DestinationRow
+          icon="book"
+          title={`Open ${work.registry} ${work.identifier}`}
+          detail={getDomain(work.url)}
+          url={work.url}
+        />
+      )}
       <DestinationRow
-        icon="book"
-        title={`Open ${work.registry} ${work.identifier}`}
-        detail={getDomain(work.url)}
-        url={work.url}
+        icon={address.kind === 'search' ? 'search' : 'globe'}
+        title={searchText}
+        detail={
+          address.kind === 'search' ? `Search ${getDomain(address.url)}` : 'Open this address'
+        }
+        url={address.url}
       />
     </RowGroup>
   );
@@ -93,10 +108,13 @@ export function AddressPanel(): ReactElement {
   const searchText = useBrowserState(({ addressDraft, url }) =>
     addressDraft === formatUrl(url) ? '' : (addressDraft ?? '').trim(),
   );
+  const isRefused = useBrowserState((state) => state.refusedAddress === state.addressDraft);
   return (
     <OpaqueLayer role="region" aria-label="Suggestions" style={styles.panel}>
       <FormScrollView>
-        {searchText === '' ? <PageActions /> : <WorkSuggestion searchText={searchText} />}
+        {/* The keyboard would cover a toast. */}
+        {isRefused && <ErrorText message={UNSUPPORTED_LINK_MESSAGE} />}
+        {searchText === '' ? <PageActions /> : <TypedDestinations searchText={searchText} />}
         <TrailSuggestions searchText={searchText} />
       </FormScrollView>
     </OpaqueLayer>

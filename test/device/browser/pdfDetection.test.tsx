@@ -178,6 +178,7 @@ if (IS_IOS) {
 
     const { gesture } = screen.UNSAFE_getByType(BackSwipeArea).findByType(GestureDetector).props;
     act(() => fireGestureHandler(gesture, [{ translationX: 0 }, { translationX: 120 }]));
+    await advanceTime();
 
     expect(getAddressField()).toHaveDisplayValue(PAGE_URL);
   });

@@ -70,6 +70,18 @@ test('an edge swipe stops at the PDF between two pages', async () => {
   expect(driver.getState().url).toBe(PDF_X);
 });
 
+test('Back leaves an error page that the web view commits only after Back was pressed', async () => {
+  const driver = await openInOrder([PAGE_A]);
+  driver.navigateFromPage(PAGE_B);
+  driver.emitEvent({ kind: 'loadError', description: 'net::ERR_TIMED_OUT' });
+
+  driver.browser.goBack();
+  driver.commitLoad();
+  await driver.completeLoads();
+
+  expect(driver.getState()).toMatchObject({ url: PAGE_A, overlay: null });
+});
+
 test('any sequence of opening, Back and Forward behaves like one list', async () => {
   const command = fc.oneof(
     fc.constantFrom(PAGE_A, PAGE_B, PAGE_C, PDF_X, PDF_Y),

@@ -1,5 +1,5 @@
 import { resolveAddress } from '../../address/resolveAddress';
-import { SAVE_FAILED_MESSAGE, UNSUPPORTED_LINK_MESSAGE } from '../../messages';
+import { SAVE_FAILED_MESSAGE } from '../../messages';
 import type { Capture } from '../../models/capture';
 import type { SearchEngine } from '../../models/settings';
 import type { NavigationRequest } from '../../navigation/events';
@@ -71,7 +71,7 @@ function createSession(options: BrowserOptions): BrowserSession {
 
 export function createBrowser(options: BrowserOptions): Browser {
   const session = createSession(options);
-  const { workspaceId, store, documentStore, pageView, showToast } = session;
+  const { workspaceId, store, documentStore, pageView } = session;
 
   function runAndPublish<Result>(command: () => Result): Result {
     const result = command();
@@ -100,7 +100,7 @@ export function createBrowser(options: BrowserOptions): Browser {
 
     submitAddress(text, searchEngine) {
       const address = resolveAddress(text, searchEngine);
-      if (address.kind === 'unsupported') showToast(UNSUPPORTED_LINK_MESSAGE, { kind: 'info' });
+      if (address.kind === 'unsupported') store.setState({ refusedAddress: text });
       else if (address.kind !== 'empty') openAndCloseDraft(address.url);
     },
   };

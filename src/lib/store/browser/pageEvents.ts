@@ -14,7 +14,7 @@ import type { LoadFailure, PageTransition } from '../../navigation/pageState';
 import { isLikelyPdfUrl } from '../../navigation/pdfUrls';
 import { hasAllowedScheme } from '../../navigation/schemes';
 import { parseWebUrl, removeFragment } from '../../urls';
-import { showCurrentEntry, showPdf } from './commands';
+import { showCurrentEntry, showPdf, traverseHistory } from './commands';
 import { createNavigation, setOverlay, type BrowserSession } from './session';
 
 /** Allows for a redirect to a sign-in host and another to a file host, and ends a redirect loop. */
@@ -83,6 +83,14 @@ function getNextHistory(session: BrowserSession, url: string): BrowserHistory {
   return pushEntry(history, { kind: 'page', url });
 }
 
+/** Android's own error page takes a history entry, shortly after the error is reported. */
+function handleErrorPageCommit(session: BrowserSession, url: string): void {
+  const wasDismissed = session.overlay === null;
+  if (!wasDismissed && session.overlay?.kind !== 'error') return;
+  session.history = getNextHistory(session, url);
+  if (wasDismissed) traverseHistory(session, -1);
+}
+
 function handleCommit(session: BrowserSession, url: string, isLoad: boolean): void {
   const { overlay, navigation, pageView } = session;
   const { request } = navigation;
@@ -91,11 +99,7 @@ function handleCommit(session: BrowserSession, url: string, isLoad: boolean): vo
     reportUnsupportedLink(session);
     return pageView.traverseHistory(-1);
   }
-  if (pageView.getState().failure) {
-    // Android's own error page takes a history entry.
-    if (overlay?.kind === 'error') session.history = getNextHistory(session, url);
-    return;
-  }
+  if (pageView.getState().failure) return handleErrorPageCommit(session, url);
   const isFromOutgoingPage =
     request?.kind === 'load' && !isLoad && !isSameDocumentUrl(url, request.url);
   if (isPageInactive(session) || (isFromOutgoingPage && overlay)) return;

@@ -44,6 +44,8 @@ export interface BrowserState {
   capture: Capture | null;
   /** The text of the address field while it is being edited. */
   addressDraft: string | null;
+  /** The submitted text that had an unsupported scheme. */
+  refusedAddress: string | null;
   isReadingMode: boolean;
 }
 
@@ -61,6 +63,7 @@ export function createBrowserStore(): BrowserStore {
     httpErrorStatus: null,
     capture: null,
     addressDraft: null,
+    refusedAddress: null,
     isReadingMode: false,
   }));
 }
