@@ -28,7 +28,10 @@ export function BackupDialog({
   return (
     <Dialog title={title} message={message} onRequestClose={onClose}>
       {backup.phase === 'writing' && (
-        <TaskProgress label="Preparing the file" progress={backup.progress} onCancel={onClose} />
+        <>
+          <TaskProgress label="Preparing the file" progress={backup.progress} />
+          <Button label="Cancel" isCompact onPress={onClose} />
+        </>
       )}
       {backup.phase === 'ready' && <BackupFilePanel result={backup.result} onClose={onClose} />}
       {backup.phase === 'failed' && (

@@ -15,13 +15,13 @@ export function BackupSettings(): ReactElement {
         <ListRow
           icon="upload"
           title="Back up"
-          detail="Everything, in one file"
+          detail="Everything, in one file."
           onPress={() => setIsDialogOpen(true)}
         />
         <ListRow
           icon="download"
           title="Import"
-          detail="From Ibid or Hypothesis"
+          detail="From Ibid or Hypothesis."
           trailing={<Icon name="chevron-right" size="row" color="supporting" />}
           onPress={() => router.navigate('/import')}
         />
@@ -29,7 +29,7 @@ export function BackupSettings(): ReactElement {
       {isDialogOpen && (
         <BackupDialog
           title="Back up"
-          message="One file holds all your workspaces, saved copies and settings. Keep it somewhere other than this device."
+          message="One file holds all your workspaces, saved copies and settings. Ibid doesn't keep it, so share it to somewhere off this device."
           workspace={null}
           onClose={() => setIsDialogOpen(false)}
         />

@@ -46,7 +46,10 @@ export function ImportFlow(): ReactElement {
           message="Choose an Ibid backup, a shared workspace or a Hypothesis JSON export. You'll see what it holds before anything changes."
         >
           {step.phase === 'reading' ? (
-            <TaskProgress label="Reading the file" progress={progress} onCancel={discardFile} />
+            <>
+              <TaskProgress label="Reading the file" progress={progress} />
+              <Button label="Cancel" onPress={discardFile} />
+            </>
           ) : (
             <Button
               label="Choose file"

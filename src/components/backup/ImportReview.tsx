@@ -39,6 +39,7 @@ export function ImportReview({
   const { preview } = step.preparedImport;
   const contentStyle = useScrollContentStyle();
   const sections = useMemo(() => getNoticeSections(preview), [preview]);
+  const isImporting = step.phase === 'importing';
   const isEmpty = preview.kind === 'hypothesis' && preview.captureCount === 0;
 
   return (
@@ -59,14 +60,18 @@ export function ImportReview({
       />
       <FooterBar>
         <ErrorText message={step.errorMessage} />
-        {step.phase === 'importing' ? (
-          <TaskProgress label="Importing" progress={progress} onCancel={cancelImport} />
-        ) : (
-          <ButtonRow>
-            <Button label="Cancel" onPress={discardFile} />
-            <Button label="Import" variant="solid" disabled={isEmpty} onPress={startImport} />
-          </ButtonRow>
-        )}
+        {isImporting && <TaskProgress label="Importing" progress={progress} />}
+        {/* The buttons stay in position, so that a double tap on Import does not reach Cancel. */}
+        <ButtonRow>
+          <Button label="Cancel" onPress={isImporting ? cancelImport : discardFile} />
+          <Button
+            label="Import"
+            variant="solid"
+            disabled={isEmpty}
+            isBusy={isImporting}
+            onPress={startImport}
+          />
+        </ButtonRow>
       </FooterBar>
     </>
   );

@@ -46,12 +46,13 @@ function describeBackup({ manifest, workspaceNames }: BackupPreview): SummaryCon
 }
 
 function describeHypothesisExport(preview: HypothesisPreview): SummaryContent {
-  const { workspaceName, captureCount, sourceCount } = preview;
+  const { workspaceName, captureCount, sourceCount, notices } = preview;
   return {
     title: 'Hypothesis export',
     rows: [
       { label: 'Captures', value: formatNumber(captureCount) },
       { label: 'Sources', value: formatNumber(sourceCount) },
+      { label: 'Left out or changed', value: formatNumber(notices.length) },
     ],
     explanation:
       captureCount > 0

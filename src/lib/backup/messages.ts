@@ -2,7 +2,7 @@ import { SAVE_FAILED_MESSAGE } from '../messages';
 import { formatNumber } from '../numbers';
 import { BackupTooLargeError, type ImportRefusedError, type RefusalReason } from './errors';
 import { MAX_BACKUP_BYTES, MAX_ENTRY_COUNT } from './format';
-import { MAX_HYPOTHESIS_BYTES } from './hypothesis/parseExport';
+import { MAX_ANNOTATION_COUNT, MAX_HYPOTHESIS_BYTES } from './hypothesis/parseExport';
 
 const SIZE_LIMIT = `${MAX_BACKUP_BYTES / 1e9} GB`;
 const FILE_LIMIT = `${formatNumber(MAX_ENTRY_COUNT)} files`;
@@ -20,7 +20,7 @@ const REFUSAL_MESSAGES: Record<RefusalReason, string> = {
   tooManyEntries: `This backup holds more than the limit of ${FILE_LIMIT}.`,
   unreadable:
     "This file couldn't be read. Check that it has downloaded and that there's free space.",
-  hypothesisTooLarge: `This export is larger than the ${MAX_HYPOTHESIS_BYTES / 1e6} MB limit for Hypothesis files.`,
+  hypothesisTooLarge: `This Hypothesis export is over the limit of ${MAX_HYPOTHESIS_BYTES / 1e6} MB or ${formatNumber(MAX_ANNOTATION_COUNT)} items.`,
   hypothesisMalformed:
     "This Hypothesis export is incomplete or isn't valid UTF-8 JSON. Export it again.",
 };

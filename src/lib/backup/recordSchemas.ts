@@ -27,7 +27,7 @@ const idSchema = v.pipe(v.string(), v.regex(ID_PATTERN));
 const timestampSchema = v.pipe(v.string(), v.check(isTimestamp));
 const titleSchema = v.pipe(v.string(), v.maxLength(MAX_TITLE_LENGTH));
 
-/** A page supplies this value, so one that is not percent-encoded is dropped instead of refused. */
+/** A capture is complete without this link hint, so an invalid one is dropped, not refused. */
 const textFragmentSchema = v.fallback(
   v.nullable(
     v.pipe(v.string(), v.maxLength(MAX_TEXT_FRAGMENT_LENGTH), v.regex(/^[\w%,.!~*'()-]+$/)),

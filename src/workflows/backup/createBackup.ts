@@ -19,8 +19,8 @@ import { writeFile } from '../writeFile';
 import { createProgressTracker, type ProgressTracker, type TaskOptions } from './progress';
 import { createZipWriter, type ZipWriter } from './zip/zipWriter';
 
-/** For the progress bar: a capture takes about as long as this many bytes of a file. */
-const CAPTURE_WEIGHT = 5000;
+/** For the progress bar: a record takes about as long as this many bytes of a file. */
+const RECORD_WEIGHTS = { ...createZeroCounts(), captures: 5000, trail: 2000 };
 
 export type BackupServices = Pick<
   AppServices,
@@ -41,10 +41,19 @@ function createZeroCounts(): RecordCounts {
   return { workspaces: 0, savedCopies: 0, sources: 0, captures: 0, trail: 0, settings: 0 };
 }
 
-async function countCaptures(repository: Repository, workspaceId: string | null): Promise<number> {
+async function sumRecordWeights(
+  repository: Repository,
+  workspaceId: string | null,
+): Promise<number> {
   return (await repository.listWorkspaces())
     .filter(({ id }) => workspaceId === null || id === workspaceId)
-    .reduce((total, { captureCounts }) => total + sumCaptureCounts(captureCounts), 0);
+    .reduce(
+      (total, { captureCounts, trailCount }) =>
+        total +
+        sumCaptureCounts(captureCounts) * RECORD_WEIGHTS.captures +
+        trailCount * RECORD_WEIGHTS.trail,
+      0,
+    );
 }
 
 /** Refuses files past the format's limits as soon as their records are seen, before any is copied. */
@@ -71,7 +80,7 @@ async function writeRecords(
     }
   }
 
-  progress.addTotal((await countCaptures(repository, workspaceId)) * CAPTURE_WEIGHT);
+  progress.addTotal(await sumRecordWeights(repository, workspaceId));
   await repository.exportRecords(workspaceId, async ({ kind, records }) => {
     recordCounts[kind] += records.length;
     for (const json of serializeRecords(records)) {
@@ -81,7 +90,7 @@ async function writeRecords(
     if (kind === 'savedCopies') {
       for (const { fileId, byteCount } of records) registerFile(fileId, byteCount);
     }
-    await progress.advance(kind === 'captures' ? records.length * CAPTURE_WEIGHT : 0);
+    await progress.advance(records.length * RECORD_WEIGHTS[kind]);
   });
   return { recordCounts, fileIds: [...fileIds] };
 }

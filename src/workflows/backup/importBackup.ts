@@ -59,13 +59,18 @@ async function mergeBackup(
 export async function prepareBackupImport(
   services: ImportServices,
   file: FileReader,
+  readOptions: TaskOptions,
 ): Promise<PreparedImport> {
   const backup = await openBackup(file);
   const workspaceNames: string[] = [];
   // Only a validated `fileId` ever names a file. Paths in the zip are looked up, never written to.
   const entriesByFileId = new Map<string, ZipEntry>();
 
-  await readBatches(backup, 'savedCopies', (batch) => {
+  const { recordCounts } = backup.manifest;
+  const progress = createProgressTracker(readOptions);
+  progress.addTotal(recordCounts.workspaces + recordCounts.savedCopies);
+  await readBatches(backup, 'savedCopies', async (batch) => {
+    await progress.advance(batch.records.length);
     if (batch.kind === 'workspaces') {
       for (const { name } of batch.records) workspaceNames.push(name);
     } else if (batch.kind === 'savedCopies') {

@@ -49,7 +49,10 @@ async function mergeCaptures(
 
   const workspace = await getTargetWorkspace(services);
   const records: Capture[] = [];
-  for (const capture of captures) records.push(await applyToStoredCapture(repository, capture));
+  for (const capture of captures) {
+    records.push(await applyToStoredCapture(repository, capture));
+    await progress.advance(0);
+  }
 
   return repository.importRecords(async (mergeBatch) => {
     await mergeBatch({ kind: 'workspaces', records: [{ ...workspace, renamedAt: null }] });

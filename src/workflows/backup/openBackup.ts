@@ -38,6 +38,9 @@ async function readJsonEntry(file: FileReader, entry: ZipEntry): Promise<unknown
 export async function openBackup(file: FileReader): Promise<Backup> {
   if (file.byteCount > MAX_BACKUP_BYTES) throw new ImportRefusedError('fileTooLarge');
   const entries = await readZipEntries(file);
+  // Entries that overlap would make a small file take a long time to read.
+  const packedByteCount = entries.reduce((total, entry) => total + entry.packedByteCount, 0);
+  if (packedByteCount > file.byteCount) throw new ImportRefusedError('damaged');
   const entriesByPath = new Map(entries.map((entry) => [entry.path, entry]));
 
   const manifestEntry = entriesByPath.get(MANIFEST_PATH);

@@ -23,7 +23,7 @@ export async function prepareImport(
   if (file.byteCount === 0) throw new ImportRefusedError('empty');
   const head = await readRange(file, 0, Math.min(HEAD_BYTES, file.byteCount));
   if (parseFirstEntryPath(head)?.startsWith(ROOT_DIRECTORY)) {
-    return prepareBackupImport(services, file);
+    return prepareBackupImport(services, file, options);
   }
   if (isHypothesisExport(head)) return prepareHypothesisImport(services, file, options);
   throw new ImportRefusedError('foreign');

@@ -6,7 +6,7 @@ import { ImportRefusedError } from '../../../src/lib/backup/errors';
 import { prepareImport } from '../../../src/workflows/backup/prepareImport';
 import { createMemoryReader } from '../../stand-ins/files';
 import { createBackupBytes, createDevice, importBytes, readData } from './support/device';
-import { HYPOTHESIS_JSON } from './support/hypothesis';
+import { encodeExport, HYPOTHESIS_JSON } from './support/hypothesis';
 import { createUsedDevice } from './support/library';
 import { editEntries, editJson, editRecords, setDeclaredSize } from './support/zip';
 
@@ -102,6 +102,9 @@ test('stops unpacking a saved file at its declared size', async () => {
   target.archive.freeByteCount = 100;
   await expectRefusal(setDeclaredSize(largeBytes, path, 100), 'damaged');
 });
+
+test('refuses a Hypothesis export with too many items', () =>
+  expectRefusal(encodeExport(Array(100_001).fill(0)), 'hypothesisTooLarge'));
 
 test('refuses a backup that declares too many entries', () => {
   const buffer = Buffer.from(bytes);

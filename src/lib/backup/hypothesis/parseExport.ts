@@ -7,6 +7,7 @@ import { convertAnnotation, type ConvertedAnnotation } from './convertAnnotation
 
 /** The file is parsed in one piece. */
 export const MAX_HYPOTHESIS_BYTES = 50_000_000;
+export const MAX_ANNOTATION_COUNT = 100_000;
 
 const BATCH_SIZE = 100;
 
@@ -38,6 +39,9 @@ export async function parseHypothesisExport(
 ): Promise<HypothesisExport> {
   const json = parseJsonBytes(bytes, 'hypothesisMalformed');
   if (!v.is(exportSchema, json)) throw new ImportRefusedError('foreign');
+  if (json.annotations.length > MAX_ANNOTATION_COUNT) {
+    throw new ImportRefusedError('hypothesisTooLarge');
+  }
 
   const capturesById = new Map<string, Capture>();
   const notices: AnnotationNotice[] = [];
