@@ -6,6 +6,8 @@ import { MAX_WORKSPACE_NAME_LENGTH } from './models/workspace';
 /** Soft hyphen, zero-width characters and direction marks, which arrive with pasted text. */
 const INVISIBLE_PATTERN = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
 
+const MAX_CONSECUTIVE_NUMBER = 20;
+
 export const workspaceNameSchema = v.pipe(
   v.string(),
   v.trim(),
@@ -29,21 +31,27 @@ export function getNameKey(name: string): string {
   );
 }
 
-function findAvailableName(baseName: string, suffix: string, usedKeys: Set<string>): string {
-  for (let number = 1; ; number++) {
-    const fullSuffix = number === 1 ? suffix : `${suffix} ${number}`;
-    const maxBaseLength = MAX_WORKSPACE_NAME_LENGTH - fullSuffix.length;
-    const name = truncateText(baseName, maxBaseLength).trimEnd() + fullSuffix;
-    if (!usedKeys.has(getNameKey(name))) return name;
-  }
+/** Shortens `baseName` so that `suffix` fits within the length limit. */
+function appendSuffix(baseName: string, suffix: string): string {
+  return truncateText(baseName, MAX_WORKSPACE_NAME_LENGTH - suffix.length).trimEnd() + suffix;
 }
 
 /** Returns the first of `<name> copy`, `<name> copy 2`, … whose key is not in `usedKeys`. */
 export function createCopyName(name: string, usedKeys: Set<string>): string {
-  return findAvailableName(name, ' copy', usedKeys);
+  let candidate = appendSuffix(name, ' copy');
+  for (let number = 2; usedKeys.has(getNameKey(candidate)); number++) {
+    candidate = appendSuffix(name, ` copy ${number}`);
+  }
+  return candidate;
 }
 
 /** Returns the first of `<name>`, `<name> 2`, … whose key is not in `usedKeys`. */
 export function createImportName(name: string, usedKeys: Set<string>): string {
-  return findAvailableName(name, '', usedKeys);
+  let candidate = name;
+  for (let number = 2; usedKeys.has(getNameKey(candidate)); number++) {
+    // Skipping ahead keeps the time linear for a file that repeats one name thousands of times.
+    if (number > MAX_CONSECUTIVE_NUMBER) number = Math.max(number, usedKeys.size);
+    candidate = appendSuffix(name, ` ${number}`);
+  }
+  return candidate;
 }

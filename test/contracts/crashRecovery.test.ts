@@ -1,7 +1,9 @@
-import { spawnSync } from 'node:child_process';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { text } from 'node:stream/consumers';
 
 import { buildSync } from 'esbuild';
 
@@ -11,6 +13,7 @@ import { listIntegrityFaults, openRepositoryFile } from './support/databaseFile'
 import { exportBatches, importBatches } from './support/transfer';
 
 const KILLS_PER_SCENARIO = 50;
+const PARALLEL_PROCESS_COUNT = 4;
 
 const directory = fs.mkdtempSync(join(tmpdir(), 'ibid-crash-'));
 const scriptPath = join(directory, 'crashProcess.cjs');
@@ -49,20 +52,18 @@ function prepareDatabase(scenarioName) {
   return filePath;
 }
 
-function runProcess(scenarioName, killIndex) {
+async function runProcess(scenarioName, killIndex) {
   const filePath = prepareDatabase(scenarioName);
-  const { stdout, signal } = spawnSync(
-    process.execPath,
-    [scriptPath, scenarioName, filePath, String(killIndex)],
-    {
-      encoding: 'utf8',
-      stdio: ['ignore', 'pipe', 'inherit'],
-      env: { ...process.env, NODE_PATH: join(__dirname, '../../node_modules') },
-    },
-  );
+  // Without --liftoff-only, most of the process's time goes into optimizing WebAssembly.
+  const nodeArguments = ['--liftoff-only', scriptPath, scenarioName, filePath, String(killIndex)];
+  const child = spawn(process.execPath, nodeArguments, {
+    stdio: ['ignore', 'pipe', 'inherit'],
+    env: { NODE_PATH: join(__dirname, '../../node_modules') },
+  });
+  const [stdout, [, signal]] = await Promise.all([text(child.stdout), once(child, 'close')]);
   // The OS releases a dead process's file locks, but not a lock directory.
   fs.rmSync(`${filePath}.lock`, { recursive: true, force: true });
-  return { filePath, signal, lines: stdout.split('\n').filter(Boolean) };
+  return { killIndex, filePath, signal, lines: stdout.split('\n').filter(Boolean) };
 }
 
 async function readState(repository) {
@@ -78,21 +79,27 @@ async function listExpectedStates(scenarioName) {
   return states;
 }
 
-function pickKillIndexes(scenarioName) {
-  const operationCount = Number(runProcess(scenarioName, -1).lines.at(-1));
+/** Runs the scenario in several processes, and kills each at a different file operation. */
+async function runKilledProcesses(scenarioName) {
+  const operationCount = Number((await runProcess(scenarioName, -1)).lines.at(-1));
   expect(operationCount).toBeGreaterThan(KILLS_PER_SCENARIO);
   const random = createRandom(20270107);
   const indexes = new Set();
   while (indexes.size < KILLS_PER_SCENARIO) indexes.add(random.nextInteger(0, operationCount - 1));
-  return indexes;
+
+  const runs = [];
+  while (runs.length < indexes.size) {
+    const batch = [...indexes].slice(runs.length, runs.length + PARALLEL_PROCESS_COUNT);
+    runs.push(...(await Promise.all(batch.map((index) => runProcess(scenarioName, index)))));
+  }
+  return runs;
 }
 
 test.each(Object.keys(CRASH_SCENARIOS))(
   'a process killed during %s leaves every acknowledged write and no partial one',
   async (scenarioName) => {
     const expectedStates = await listExpectedStates(scenarioName);
-    for (const killIndex of pickKillIndexes(scenarioName)) {
-      const { filePath, signal, lines } = runProcess(scenarioName, killIndex);
+    for (const { killIndex, filePath, signal, lines } of await runKilledProcesses(scenarioName)) {
       const acknowledgedCount = Math.max(0, lines.length - 1);
       const { repository, connection } = await openRepositoryFile(filePath);
       const faults = await listIntegrityFaults(connection);

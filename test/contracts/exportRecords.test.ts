@@ -43,3 +43,11 @@ test('a library of several batches is exported as it was imported', async () => 
     expect(getRecords(exported, kind)).toEqual(getRecords(imported, kind));
   }
 });
+
+test('a password in a visited URL is not exported', async () => {
+  const { repository, workspaceId } = await createLibrary();
+  const url = 'https://reader:secret@example.org/levy';
+  await repository.upsertTrail(workspaceId, { url, title: 'Levy' });
+  await repository.setLastUrl(workspaceId, url);
+  expect(JSON.stringify(await exportBatches(repository))).not.toContain('secret');
+});

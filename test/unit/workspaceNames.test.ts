@@ -80,6 +80,14 @@ describe('createImportName', () => {
     expect(createImportName('Water', createKeys('Rail'))).toBe('Water');
   });
 
+  test('does not try every number when a name is repeated 1,000 times', () => {
+    const usedKeys = new Set();
+    while (usedKeys.size < 1000) usedKeys.add(getNameKey(createImportName('Water', usedKeys)));
+    const hasKey = jest.spyOn(usedKeys, 'has');
+    createImportName('Water', usedKeys);
+    expect(hasKey.mock.calls.length).toBeLessThan(30);
+  });
+
   test('numbers a taken name', () => {
     expect(createImportName('Water', createKeys('water', 'Water 2'))).toBe('Water 3');
   });

@@ -1,6 +1,6 @@
 import { MAX_TRAIL_ENTRY_COUNT, type TrailEntry } from '../../../../lib/models/trailEntry';
 import { parseSearchTerms } from '../../../../lib/search/searchTerms';
-import { getDomain, normalizeUrl } from '../../../../lib/urls';
+import { getDomain, normalizeUrl, removeCredentials } from '../../../../lib/urls';
 import { MAX_TITLE_LENGTH } from '../../../../protocol/constants';
 import { truncateText } from '../../../../protocol/truncateText';
 import type { TrailRepository, Visit } from '../../../repository/trail';
@@ -39,7 +39,7 @@ async function recordVisit(
     id: previous?.id ?? transaction.createId(),
     workspaceId,
     url,
-    visitedUrl: visit.url,
+    visitedUrl: removeCredentials(visit.url),
     title: getVisitTitle(visit) || previous?.title || getDomain(url),
     firstVisitedAt: previous?.firstVisitedAt ?? transaction.now,
     lastVisitedAt: transaction.now,

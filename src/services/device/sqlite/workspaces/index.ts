@@ -1,5 +1,6 @@
 import type { CaptureCounts } from '../../../../lib/models/capture';
 import type { Workspace } from '../../../../lib/models/workspace';
+import { removeCredentials } from '../../../../lib/urls';
 import { getNameKey } from '../../../../lib/workspaceNames';
 import { DATA_TOPICS } from '../../../repository';
 import { DuplicateNameError, InvalidRecordError } from '../../../repository/errors';
@@ -83,7 +84,7 @@ export function createWorkspaceRepository({ runQuery, runWrite }: Database): Wor
       runWrite(async (transaction) => {
         const changeCount = await transaction.execute(
           'UPDATE workspaces SET lastUrl = $url WHERE id = $id AND lastUrl IS NOT $url',
-          { id, url },
+          { id, url: url && removeCredentials(url) },
         );
         if (changeCount > 0) transaction.markChanged('workspaces');
       }),
