@@ -51,6 +51,10 @@ export const TrailRow = memo(function TrailRow({
       }),
   };
 
+  function openEntry(): void {
+    openInBrowser({ workspaceId: entry.workspaceId, url: entry.visitedUrl, capture: null });
+  }
+
   return (
     <View>
       {isFirstOfDay && (
@@ -65,32 +69,28 @@ export const TrailRow = memo(function TrailRow({
         ]}
       >
         <SwipeableRow actions={[removeAction]}>
-          <Touchable
-            role="link"
-            feedback="row"
-            {...getAccessibilityActionProps([removeAction])}
-            onPress={() =>
-              openInBrowser({
-                workspaceId: entry.workspaceId,
-                url: entry.visitedUrl,
-                capture: null,
-              })
-            }
-            style={[styles.row, { backgroundColor: colors.cardFill }]}
-          >
-            <Tile size={36}>
-              <AppText variant="rowTitle">{initial.toUpperCase()}</AppText>
-            </Tile>
-            <View style={styles.text}>
-              <AppText variant="rowTitle" numberOfLines={2}>
-                <Excerpt text={entry.title || domain} searchText={searchText} />
-              </AppText>
-              <AppText variant="detail" color="supporting">
-                <Excerpt text={domain} searchText={searchText} />
-                {` · ${formatTime(entry.lastVisitedAt)} · ${formatCount(entry.visitCount, 'visit')}`}
-              </AppText>
-            </View>
-          </Touchable>
+          {(isSwiped) => (
+            <Touchable
+              role="link"
+              feedback="row"
+              {...getAccessibilityActionProps([removeAction])}
+              onPress={isSwiped ? undefined : openEntry}
+              style={[styles.row, { backgroundColor: colors.cardFill }]}
+            >
+              <Tile size={36}>
+                <AppText variant="rowTitle">{initial.toUpperCase()}</AppText>
+              </Tile>
+              <View style={styles.text}>
+                <AppText variant="rowTitle" numberOfLines={2}>
+                  <Excerpt text={entry.title || domain} searchText={searchText} />
+                </AppText>
+                <AppText variant="detail" color="supporting">
+                  <Excerpt text={domain} searchText={searchText} />
+                  {` · ${formatTime(entry.lastVisitedAt)} · ${formatCount(entry.visitCount, 'visit')}`}
+                </AppText>
+              </View>
+            </Touchable>
+          )}
         </SwipeableRow>
       </View>
     </View>

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CONTENT_COLUMN, SPACE } from '../../design/layout';
+import { CONTENT_COLUMN, ROW_GAP, SPACE } from '../../design/layout';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -45,6 +45,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
     padding: SPACE.sm,
+    paddingRight: ROW_GAP,
   },
   leading: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', alignItems: 'center' },
   title: { flexShrink: 1 },

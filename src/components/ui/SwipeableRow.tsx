@@ -23,7 +23,8 @@ export function getAccessibilityActionProps(actions: MenuAction[]): Accessibilit
 
 interface SwipeableRowProps {
   actions: MenuAction[];
-  children: ReactNode;
+  /** The row ignores presses while `isSwiped`, so that releasing a swipe does not open it. */
+  children(isSwiped: boolean): ReactNode;
 }
 
 /** Reveals `actions` when swiped to the left. They are mounted only while the row is open. */
@@ -65,7 +66,7 @@ export function SwipeableRow({ actions, children }: SwipeableRowProps): ReactEle
         </View>
       )}
     >
-      <View style={isOpen && styles.inert}>{children}</View>
+      {children(isOpen)}
     </Swipeable>
   );
 }
@@ -73,5 +74,4 @@ export function SwipeableRow({ actions, children }: SwipeableRowProps): ReactEle
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row' },
   action: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.xs },
-  inert: { pointerEvents: 'none' },
 });

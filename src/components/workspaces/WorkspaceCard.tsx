@@ -72,32 +72,34 @@ export const WorkspaceCard = memo(function WorkspaceCard({
   return (
     <View role="article" style={styles.cell}>
       <SwipeableRow actions={actions.filter((action) => action !== shareAction)}>
-        <Card isPadded={false} isEmphasized={isLastOpened} style={styles.card}>
-          <Touchable
-            feedback="card"
-            {...getAccessibilityActionProps(actions)}
-            onPress={() => onCommand('open', workspace)}
-            onLongPress={() => setIsMenuOpen(true)}
-            style={styles.main}
-          >
-            <Tile size={44}>
-              <Icon name="folder" />
-            </Tile>
-            <View style={styles.text}>
-              <AppText variant="heading">{workspace.name}</AppText>
-              <AppText variant="detail" color="supporting">
-                {details.join(' · ')}
-              </AppText>
-              {captureCount > 0 && <TypeMix counts={workspace.captureCounts} />}
-            </View>
-          </Touchable>
-          <IconButton
-            icon="more-vertical"
-            label={`Options for ${workspace.name}`}
-            color="supporting"
-            onPress={() => setIsMenuOpen(true)}
-          />
-        </Card>
+        {(isSwiped) => (
+          <Card isPadded={false} isEmphasized={isLastOpened} style={styles.card}>
+            <Touchable
+              feedback="card"
+              {...getAccessibilityActionProps(actions)}
+              onPress={isSwiped ? undefined : () => onCommand('open', workspace)}
+              onLongPress={isSwiped ? undefined : () => setIsMenuOpen(true)}
+              style={styles.main}
+            >
+              <Tile size={44}>
+                <Icon name="folder" />
+              </Tile>
+              <View style={styles.text}>
+                <AppText variant="heading">{workspace.name}</AppText>
+                <AppText variant="detail" color="supporting">
+                  {details.join(' · ')}
+                </AppText>
+                {captureCount > 0 && <TypeMix counts={workspace.captureCounts} />}
+              </View>
+            </Touchable>
+            <IconButton
+              icon="more-vertical"
+              label={`Options for ${workspace.name}`}
+              color="supporting"
+              onPress={() => setIsMenuOpen(true)}
+            />
+          </Card>
+        )}
       </SwipeableRow>
       {isMenuOpen && (
         <ActionMenu title={workspace.name} actions={actions} onClose={() => setIsMenuOpen(false)} />

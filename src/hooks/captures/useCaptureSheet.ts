@@ -59,7 +59,10 @@ export function useCaptureSheet({ draft, document }: CaptureSheetContent): Captu
     closeSheet();
     showToast(`Captured as ${CAPTURE_TYPE_LABELS[capture.type].singular}`);
     haptics.signalSuccess();
-    if (document) void collectEvidence(services, document, capture);
+    if (!document) return;
+    // The selection would hide the new highlight. A document that is gone has neither.
+    document.connection.sendRequest('clearSelection', null).catch(() => undefined);
+    void collectEvidence(services, document, capture);
   }
 
   const form = useCaptureForm(draft, (values) => autosave.schedule(() => storeDraft(values)));

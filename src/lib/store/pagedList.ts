@@ -34,6 +34,8 @@ export function createPagedListStore<Item>(): StoreApi<PagedListState<Item>> {
         const page = await currentLoader(pagination);
         cursor = page.nextCursor;
         set({ items: [...keptItems, ...page.items], hasMore: cursor !== null, hasFailed: false });
+        // A page can be shorter than `limit` without being the last.
+        requestLoad();
       } catch {
         isStale = true;
         set({ hasFailed: true });

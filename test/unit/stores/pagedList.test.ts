@@ -70,3 +70,13 @@ test('a rejected page sets hasFailed', async () => {
 
   expect(store.getState().hasFailed).toBe(true);
 });
+
+test('a short page that is not the last is followed by the next', async () => {
+  const store = createPagedListStore();
+  const loader = createLoader(createRange(5));
+
+  store.getState().runQuery(({ cursor }) => loader({ cursor, limit: 2 }));
+  await waitForPendingTasks();
+
+  expect(store.getState().items).toEqual(createRange(5));
+});
