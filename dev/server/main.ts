@@ -53,11 +53,12 @@ async function startServers(): Promise<void> {
 
   const engine = await startWebEngine({ isSamplesOnly, scaleFactor: SCALE_FACTOR });
   openResources.push(engine);
-  const viewHost = createViewHost(await engine.createProfile());
+  const profile = await engine.createProfile();
+  profile.on('close', () => stopProcess('Chromium exited unexpectedly.'));
   const app = await startMetroApp();
   openResources.push(app);
   void app.exited.then(() => stopProcess('Metro exited unexpectedly.'));
-  const server = await startDevServer({ port, app, viewHost });
+  const server = await startDevServer({ port, app, viewHost: createViewHost(profile) });
   openResources.push(server);
 
   await app.ready;

@@ -33,7 +33,6 @@ export async function installBridge(
   );
 
   await Promise.all([
-    session.send('Runtime.enable'),
     session.send('Runtime.addBinding', { name: BINDING_NAME }),
     session.send('Page.addScriptToEvaluateOnNewDocument', {
       source: `${BRIDGE_SCRIPT}\nif (window === window.top) {\n${injectedScript}\n}`,

@@ -1,6 +1,7 @@
 import type { NavigationRequest } from '../../../src/lib/navigation/events';
 import { parseWebUrl } from '../../../src/lib/urls';
 import type { WebViewSource } from '../../../src/services/webView';
+import { blockDesktopActions } from './desktopActions';
 import { interceptDocumentRequests } from './documentRequests';
 import { readHistory } from './history';
 import { runInBackground } from './runInBackground';
@@ -23,7 +24,7 @@ export async function createNavigator(
   context: ViewContext,
   source: WebViewSource,
 ): Promise<ViewNavigator> {
-  const { session, mainFrameId, queueEvent, queueUpdate } = context;
+  const { session, queueEvent, queueUpdate } = context;
   const pendingDecisions = new Map<number, (isAllowed: boolean) => void>();
   let requestCount = 0;
   /** The URL that the app itself is navigating to, which needs no decision. */
@@ -57,11 +58,11 @@ export async function createNavigator(
   session.on('Page.windowOpen', ({ url }) => {
     if (url !== 'about:blank') runInBackground(loadPopupUrl(url));
   });
-  // Other schemes send no request that could be paused, so the app is only told about them.
-  session.on('Page.frameRequestedNavigation', ({ frameId, url }) => {
-    if (!isHttpUrl(url)) void requestDecision({ url, isTopFrame: frameId === mainFrameId });
-  });
-  await interceptDocumentRequests(context, source, isRequestAllowed);
+  await Promise.all([
+    interceptDocumentRequests(context, source, isRequestAllowed),
+    // An external link is always blocked. The app is asked so that it can show its message.
+    blockDesktopActions(context, requestDecision),
+  ]);
 
   return {
     loadUrl,

@@ -27,8 +27,6 @@ export async function openView(
     installBridge(context, injectedScript),
     page.setViewportSize(size),
     page.emulateMedia({ colorScheme }),
-    // A native drag of a link or of selected text would never receive its mouse release.
-    session.send('Input.setInterceptDrags', { enabled: true }),
   ]);
   const screencast = await startScreencast(session, (frame) =>
     sendUpdate({ kind: 'frame', frame }),

@@ -22,6 +22,7 @@ export async function createViewContext(
   const [{ frameTree }] = await Promise.all([
     session.send('Page.getFrameTree'),
     session.send('Page.enable'),
+    session.send('Runtime.enable'),
   ]);
   let lastDelivery: Promise<void> = Promise.resolve();
 

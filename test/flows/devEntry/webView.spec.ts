@@ -47,6 +47,24 @@ test('a drag selects text in a frame', async ({ app }) => {
   expect(await webPage.frames()[1].evaluate(() => String(getSelection()))).toBe(quote);
 });
 
+test('a drag selects text that is longer than the view', async ({ app, site }) => {
+  const webPage = await openPage(app, site.serveFile('/', '<p style="height: 300vh">First<p>Last'));
+
+  await app.view.selectText('First Last');
+
+  expect(await webPage.evaluate(() => String(getSelection()))).toMatch(/^First\s+Last$/);
+});
+
+test('the page still takes input after a link to another program', async ({ app, site }) => {
+  const webPage = await openPage(app, site.serveFile('/', '<a href="tel:123">Call</a><p>Text'));
+  await app.view.clickText('Call');
+  await expect(app.getText("This link type isn't supported.")).toBeVisible();
+
+  await app.view.selectText('Text');
+
+  expect(await webPage.evaluate(() => String(getSelection()))).toBe('Text');
+});
+
 test("the streamed frames follow the app's colour scheme", async ({ app, page, site }) => {
   const style = 'color-scheme: light dark; background: light-dark(white, black)';
   await openPage(app, site.serveFile('/', `<html style="${style}">`));

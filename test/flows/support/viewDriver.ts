@@ -14,6 +14,19 @@ async function getFrameOffset(frame: Frame) {
   return { x: x + borderWidth, y: y + borderWidth };
 }
 
+/** Calls `sendInput` and waits until the stream has delivered an `eventType` event to `frame`. */
+async function deliverMouseEvent(frame: Frame, eventType: string, sendInput: () => Promise<void>) {
+  const delivery = await frame.evaluateHandle((type) => {
+    const state = { isReceived: false };
+    addEventListener(type, () => (state.isReceived = true), { capture: true, once: true });
+    return state;
+  }, eventType);
+  await sendInput();
+  await waitUntil(`the streamed page receives ${eventType}`, () =>
+    delivery.evaluate((state) => state.isReceived),
+  );
+}
+
 /** Drives the web view at `locator`. All input goes through the app's window, as a user's does. */
 export function createViewDriver(locator: Locator, viewHost: ViewHost) {
   const { mouse, keyboard } = locator.page();
@@ -50,18 +63,19 @@ export function createViewDriver(locator: Locator, viewHost: ViewHost) {
 
   /** Selects `text` by dragging the mouse across it. */
   async function selectText(text: string, matchIndex = 0) {
-    const { frame, position, isInsideLink } = await locateText({ text, matchIndex, edge: 'start' });
-    // A drag that starts on selected text, or on a link without Alt, moves it and selects nothing.
+    const start = await locateText({ text, matchIndex, edge: 'start' });
+    const { frame, position, isInsideLink } = start;
+    // A drag that starts on selected text, or on a link without Alt, selects nothing.
     await frame.evaluate(() => getSelection()!.removeAllRanges());
     await locator.hover({ position });
     if (isInsideLink) await keyboard.down('Alt');
-    await mouse.down();
-    await frame.locator('html:active').waitFor({ state: 'attached' });
-    const { point } = await locateText({ text, matchIndex, edge: 'end' });
-    await mouse.move(point.x, point.y, { steps: 3 });
-    await mouse.up();
+    await deliverMouseEvent(frame, 'mousedown', () => mouse.down());
+    // Chromium anchors the selection on the first move, which must precede any scrolling.
+    await deliverMouseEvent(frame, 'mousemove', () => mouse.move(start.point.x, start.point.y + 2));
+    const end = await locateText({ text, matchIndex, edge: 'end' });
+    await mouse.move(end.point.x, end.point.y, { steps: 3 });
+    await deliverMouseEvent(frame, 'mouseup', () => mouse.up());
     if (isInsideLink) await keyboard.up('Alt');
-    await frame.locator('html:active').waitFor({ state: 'detached' });
   }
 
   /** Clicks the first character of `text`, such as a link, a label or a highlight. */
