@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { usePageCopies } from '../../hooks/sources/useSavedCopy';
@@ -22,7 +23,8 @@ export function SavedCopyButton({
   // After a redirect, `url` is not the address that the capture was saved from.
   const copies = usePageCopies(workspaceId, capture?.pageUrl ?? url).data ?? [];
   const copy = copies.find(({ id }) => id === capture?.savedCopyId) ?? copies[0];
-  if (!copy) return null;
+  const openCopyId = useLocalSearchParams().savedCopyId;
+  if (!copy || copy.id === openCopyId) return null;
   return (
     <Button
       {...buttonProps}

@@ -14,6 +14,7 @@ import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { FormScrollView } from '../ui/FormScrollView';
 import { NoticeStrip } from '../ui/NoticeStrip';
 import { ScreenHeader } from '../ui/ScreenHeader';
+import { Section } from '../ui/Section';
 import { CitationFields } from './CitationFields';
 
 interface ReferencePreviewProps extends Pick<CitationFormState, 'control' | 'initialValues'> {
@@ -26,11 +27,13 @@ function ReferencePreview({ source, control, initialValues }: ReferencePreviewPr
     compute: (values) => getCorrections(initialValues, values),
   });
   return (
-    <Card>
-      <AppText variant="listQuote" selectable>
-        {formatReference({ ...source, metadata: { ...source.metadata, ...corrections } })}
-      </AppText>
-    </Card>
+    <Section label="Reference">
+      <Card>
+        <AppText variant="listQuote" selectable>
+          {formatReference({ ...source, metadata: { ...source.metadata, ...corrections } })}
+        </AppText>
+      </Card>
+    </Section>
   );
 }
 
@@ -52,8 +55,8 @@ export function CitationForm({ source }: { source: Source }): ReactElement {
       </ScreenHeader>
       {saveError && <NoticeStrip icon="alert-circle" message={saveError} />}
       <FormScrollView>
-        <ReferencePreview source={source} control={control} initialValues={initialValues} />
         <CitationFields control={control} />
+        <ReferencePreview source={source} control={control} initialValues={initialValues} />
       </FormScrollView>
       {isConfirmingDiscard && (
         <ConfirmDialog

@@ -12,7 +12,7 @@ function renderMathElement(element: Element): string {
 
   let content = element.firstElementChild
     ? ''
-    : escapeText(element.textContent.replace(/[ \t\n]+/g, ' '));
+    : escapeText(element.textContent.replace(/[ \t\n]+/g, ' ').replace(/^ | $/g, ''));
   for (let child = element.firstElementChild; child; child = child.nextElementSibling) {
     content += renderMathElement(child);
   }

@@ -1,4 +1,4 @@
-import { removeFragment } from '../../lib/urls';
+import { decodePathSegment, removeFragment } from '../../lib/urls';
 import { renderTag, type Attribute } from './markup';
 import { renderLeaf } from './renderLeaf';
 import { HTML_ATTRIBUTE_NAMES, isSafeAttribute } from './sanitizeCopy';
@@ -24,8 +24,8 @@ function isSeparator(node: SnapshotNode): boolean {
 export function renderSnapshot(root: SnapshotElement, appendixHtml: string): string {
   const pageUrl = removeFragment(location.href);
   const linkedIds = new Set(
-    [...document.querySelectorAll('a[href*="#"]')].map(
-      (link) => link.getAttribute('href')?.split('#')[1],
+    [...document.querySelectorAll('a[href*="#"]')].map((link) =>
+      decodePathSegment(link.getAttribute('href')?.split('#')[1] ?? ''),
     ),
   );
 

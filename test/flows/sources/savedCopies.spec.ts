@@ -33,6 +33,16 @@ test.describe('the copy of a web page', () => {
     await expect(root).toHaveCSS('background-color', 'rgb(0, 0, 0)');
   });
 
+  test('keeps a found match on screen through a rotation', async ({ app, page }) => {
+    await app.getButton('Find in page').click();
+    await page.keyboard.type('halfway');
+    const match = (await app.view.getPage()).getByText('Halfway');
+    await expect(match).toBeInViewport();
+    await page.setViewportSize({ width: 740, height: 390 });
+    await app.view.getPage();
+    await expect(match).toBeInViewport();
+  });
+
   test('gives new captures offline, which cite the original page', async ({ app, site }) => {
     await app.getButton('Go back').click();
     await app.setOffline(true);

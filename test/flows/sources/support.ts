@@ -15,7 +15,7 @@ export const ARTICLE_HTML = `<!doctype html><title>${TITLE}</title>
   <meta name="citation_doi" content="10.5555/x1">
   <article><h1>${TITLE}</h1><p>${FIRST_QUOTE}</p>
   <p><a href="/accounts">Annual figures</a> or <a href="mailto:board@example.org">write to us</a></p>
-  ${FILLER.repeat(30)}<p id="last">${LAST_QUOTE}</p></article>`;
+  ${FILLER.repeat(15)}<h2>Halfway</h2>${FILLER.repeat(15)}<p>${LAST_QUOTE}</p></article>`;
 
 export async function captureArticle(app: AppDriver, site: Site) {
   await app.createWorkspace('Water policy');

@@ -8,9 +8,17 @@ import {
 } from '../../../protocol/copyViewer';
 import { startHtmlDocument } from '../../startHtmlDocument';
 import { sanitizeHtml } from '../sanitizeCopy';
-import { applyAppearance } from './appearance';
 import { handleLinkClick } from './links';
 import { createMarkedPassageHandlers } from './markedPassages';
+import { keepPositionOnRotation, saveReadingPosition } from './readingPosition';
+
+function applyAppearance(appearance: CopyAppearance): void {
+  const restorePosition = saveReadingPosition();
+  for (const [name, value] of Object.entries(appearance)) {
+    document.documentElement.style.setProperty(`--${name}`, value);
+  }
+  restorePosition();
+}
 
 async function showCopy({ html, title, appearance }: CopyViewerData): Promise<void> {
   document.title = title;
@@ -19,6 +27,7 @@ async function showCopy({ html, title, appearance }: CopyViewerData): Promise<vo
     applyAppearance((event as CustomEvent<CopyAppearance>).detail),
   );
   addEventListener('click', handleLinkClick);
+  keepPositionOnRotation();
 
   // A font that loaded later would reflow the text and move a revealed passage.
   await Promise.allSettled([...document.fonts].map((font) => font.load()));
