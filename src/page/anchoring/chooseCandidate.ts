@@ -69,6 +69,8 @@ function isAcceptable(
 
   const isVisibleExact = errorRate === 0 && !isSpanHidden(index, candidate);
   const scoreToBeat = isVisibleExact ? anchor.duplicateScore : anchor.rivalScore;
+  // Text that was unique on the page cannot be a rival.
+  if (isKnownExact && scoreToBeat === undefined) return true;
   if (scoreToBeat !== undefined && score <= scoreToBeat + RIVAL_MARGIN) return false;
   return (
     !hasRivalContext(index.folded, anchor, pattern, candidate) &&

@@ -73,7 +73,7 @@ function* createAnchor(index: TextIndex, span: TextSpan): Task<TextAnchor | null
       .sort((first, second) => second.score - first.score)
       .find((rival) => rival.errorRate === 0 && !isSpanHidden(index, rival));
     const rivalContexts = listRivalContexts(index.folded, pattern, ownSpan, rivals);
-    const intactSpans = findIntactSpans(index, pattern, MAX_OCCURRENCE_COUNT);
+    const intactSpans = findIntactSpans(index, pattern);
     const occurrenceIndex = intactSpans.filter(
       (intactSpan) => intactSpan.start < ownSpan.start && !isSpanHidden(index, intactSpan),
     ).length;

@@ -1,5 +1,5 @@
 import type { TextAnchor } from '../../protocol/anchor';
-import { findCandidates, hasIntactContext } from './candidates';
+import { createCandidate, findCandidates, hasIntactContext } from './candidates';
 import { chooseCandidate, isSpanHidden } from './chooseCandidate';
 import { createPattern, type Pattern } from './pattern';
 import { runInSlices, type Task } from './slices';
@@ -24,8 +24,8 @@ export interface AnchorMatch extends TextSpan {
 }
 
 /** Returns the folded spans at which the quote occurs together with all of its context. */
-export function findIntactSpans(index: TextIndex, pattern: Pattern, limit: number): TextSpan[] {
-  return findOccurrences(index.folded, pattern.whole, limit).map((offset) => {
+export function findIntactSpans(index: TextIndex, pattern: Pattern): TextSpan[] {
+  return findOccurrences(index.folded, pattern.whole, MAX_OCCURRENCE_COUNT).map((offset) => {
     const start = offset + pattern.prefix.length;
     return { start, end: start + pattern.quote.length };
   });
@@ -62,20 +62,32 @@ function isWholeQuote(index: TextIndex, exact: string, foldedSpan: TextSpan): bo
   return isSameWording(index.text.slice(start, end), exact);
 }
 
+function findVisibleIntactSpan(
+  index: TextIndex,
+  anchor: TextAnchor,
+  pattern: Pattern,
+): TextSpan | undefined {
+  const spans = findIntactSpans(index, pattern).filter((span) => !isSpanHidden(index, span));
+  return pattern.whole === pattern.quote
+    ? (spans.find((span) => isWholeQuote(index, anchor.exact, span)) ?? spans[0])
+    : (spans[anchor.occurrenceIndex ?? 0] ?? spans.at(-1));
+}
+
 function* findSpan(index: TextIndex, anchor: TextAnchor, pattern: Pattern): Task<TextSpan | null> {
-  if (!pattern.quote) return null;
-  const hasContext = pattern.whole !== pattern.quote;
-  const [firstSpan] = findIntactSpans(index, pattern, 1);
+  const { folded } = index;
+  const { whole, prefix, quote } = pattern;
+  if (!quote) return null;
+  const start = folded.indexOf(quote);
+  const firstSpan = start < 0 ? null : { start, end: start + quote.length };
   if (firstSpan) {
-    if (hasContext && !anchor.occurrenceIndex && !isSpanHidden(index, firstSpan)) return firstSpan;
-    const spans = findIntactSpans(index, pattern, MAX_OCCURRENCE_COUNT).filter(
-      (span) => !isSpanHidden(index, span),
-    );
-    const span = hasContext
-      ? (spans[anchor.occurrenceIndex ?? 0] ?? spans.at(-1))
-      : (spans.find((span) => isWholeQuote(index, anchor.exact, span)) ?? spans[0]);
-    if (span) return span;
+    const isFirstIntact =
+      whole !== quote && start >= prefix.length && folded.startsWith(whole, start - prefix.length);
+    if (isFirstIntact && !anchor.occurrenceIndex && !isSpanHidden(index, firstSpan))
+      return firstSpan;
+    const intactSpan = findVisibleIntactSpan(index, anchor, pattern);
+    if (intactSpan) return intactSpan;
   }
+
   const candidates = yield* findCandidates(index, pattern, {
     maxGramCount: MAX_GRAM_COUNT,
     isSufficient: (candidate) =>
@@ -83,7 +95,15 @@ function* findSpan(index: TextIndex, anchor: TextAnchor, pattern: Pattern): Task
       hasIntactContext(pattern, candidate) &&
       !isSpanHidden(index, candidate),
   });
-  return chooseCandidate(index, anchor, pattern, candidates) ?? firstSpan ?? null;
+  if (!firstSpan) return chooseCandidate(index, anchor, pattern, candidates);
+  // The search overlooks a quote that consists of frequent n-grams only.
+  candidates.push(createCandidate(folded, pattern, firstSpan, 0));
+  // Any intact span that remains is hidden, for example in a collapsed section.
+  return (
+    chooseCandidate(index, anchor, pattern, candidates) ??
+    findIntactSpans(index, pattern)[0] ??
+    null
+  );
 }
 
 function* locateAnchor(index: TextIndex, anchor: TextAnchor): Task<AnchorMatch | null> {

@@ -6,7 +6,7 @@ import { getRangeSpan } from './domRanges';
 import { getPageIndex } from './pageIndex';
 import { runInSlices, type Task } from './slices';
 import { toFoldedSpan, type TextSpan } from './textIndex';
-import { findVisibleOffset, listRunWords } from './textRuns';
+import { findVisibleOffset, listRunWords, readRenderedText } from './textRuns';
 import { removeLoneSurrogates } from './typography';
 
 /** Words per term of the quote and of its context, in the order tried: short links are preferred. */
@@ -85,12 +85,13 @@ function isFirstMatch(index: DomIndex, terms: Terms): boolean {
     : isFirst(start, 0, prefix, suffix);
 }
 
-function formatDirective(text: string, { prefix, start, end, suffix }: Terms): string {
+function formatDirective(index: DomIndex, { prefix, start, end, suffix }: Terms): string {
   // A hyphen is directive syntax, and brackets or final punctuation confuse link detectors.
   const encodeTerm = (span: TextSpan): string =>
-    encodeURIComponent(
-      removeLoneSurrogates(text.slice(span.start, span.end)).replace(/[ \t\r\n]+/g, ' '),
-    ).replace(/[-.!'()*]/g, (mark) => `%${mark.charCodeAt(0).toString(16).toUpperCase()}`);
+    encodeURIComponent(removeLoneSurrogates(readRenderedText(index, span))).replace(
+      /[-.!'()*]/g,
+      (mark) => `%${mark.charCodeAt(0).toString(16).toUpperCase()}`,
+    );
   return [
     prefix && `${encodeTerm(prefix)}-`,
     encodeTerm(start),
@@ -135,6 +136,6 @@ export async function createTextFragment(range: Range): Promise<string | null> {
   const index = await getPageIndex();
   const span = getRangeSpan(index, frozenRange);
   const terms = span && (await runInSlices(findTerms(index, span)));
-  const directive = terms && formatDirective(index.text, terms);
+  const directive = terms && formatDirective(index, terms);
   return directive && directive.length <= MAX_TEXT_FRAGMENT_LENGTH ? directive : null;
 }

@@ -13,7 +13,7 @@ function findBlock(node: Text): Element | undefined {
 
 /** Returns the span around `offset` that has no block boundary, line break or hidden text. */
 function findRunSpan(index: DomIndex, offset: number): TextSpan {
-  const { nodes, nodeStarts, nodeEnds, text } = index;
+  const { nodes, nodeStarts, nodeEnds } = index;
   const nodeIndex = findLowerBound(nodeEnds, offset + 1);
   const block = findBlock(nodes[nodeIndex]);
   const isInRun = (node: Text): boolean => isNodeVisible(node) && findBlock(node) === block;
@@ -28,15 +28,16 @@ function findRunSpan(index: DomIndex, offset: number): TextSpan {
   for (let other = nodeIndex + 1; end < maxEnd && nodeStarts[other] === end; other++) {
     if (isInRun(nodes[other])) end = nodeEnds[other];
   }
-  const span = { start: Math.max(start, minStart), end: Math.min(end, maxEnd) };
-  if (!block || /^(normal|nowrap)$/.test(getComputedStyle(block).whiteSpace)) return span;
+  return { start: Math.max(start, minStart), end: Math.min(end, maxEnd) };
+}
 
-  // Preserved white space would have to be repeated in a term, so it ends the run.
-  const separator = /[\t\n]| {2}/;
-  return {
-    start: offset - text.slice(span.start, offset).split(separator).at(-1)!.length,
-    end: offset + text.slice(offset, span.end).split(separator)[0].length,
-  };
+/** Returns `span`, which lies within one run, with its white space as rendered. */
+export function readRenderedText({ text, nodes, nodeEnds }: DomIndex, span: TextSpan): string {
+  const [element] = listEnclosingElements(nodes[findLowerBound(nodeEnds, span.start + 1)]);
+  const whiteSpace = element ? getComputedStyle(element).whiteSpace : 'normal';
+  const sourceText = text.slice(span.start, span.end);
+  if (whiteSpace === 'pre-line') return sourceText.replace(/[ \t]+/g, ' ').replace(/ ?\n ?/g, '\n');
+  return /^(pre|break)/.test(whiteSpace) ? sourceText : sourceText.replace(/[ \t\r\n]+/g, ' ');
 }
 
 /**

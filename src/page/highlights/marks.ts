@@ -5,10 +5,10 @@
  * and dark pages and links still look like links. The capture types use their dark-scheme colours.
  */
 export const MARK_COLORS = {
-  insight: '#C4A7FF59',
-  source_fact: '#6FD39B59',
-  question: '#85B8FF59',
-  action: '#F79ACB59',
+  insight: '#C4A7FF47',
+  source_fact: '#6FD39B47',
+  question: '#85B8FF47',
+  action: '#F79ACB47',
   match: '#00B8D440',
   activeMatch: '#00B8D473',
   reveal: '#7C6CFF59',

@@ -29,14 +29,18 @@ function isContained(target: DOMRect, { top, right, bottom, left }: DOMRect): bo
   );
 }
 
+/** Returns the third of a box in which a target lies, given the space on each side of it. */
+function getAlignment(spaceBefore: number, spaceAfter: number): ScrollLogicalPosition {
+  if (spaceAfter > 2 * spaceBefore) return 'start';
+  return spaceBefore > 2 * spaceAfter ? 'end' : 'center';
+}
+
 /** In Chromium only `scrollIntoView` pans a pinch-zoomed view, and it aligns elements, not ranges. */
 function panZoomedView(element: Element, target: DOMRect): void {
-  const { left, width } = element.getBoundingClientRect();
-  const position = (target.left - left) / width;
-  const laterAlignment = position < 2 / 3 ? 'center' : 'end';
+  const box = element.getBoundingClientRect();
   element.scrollIntoView({
-    block: 'center',
-    inline: position < 1 / 3 ? 'start' : laterAlignment,
+    block: getAlignment(target.top - box.top, box.bottom - target.bottom),
+    inline: getAlignment(target.left - box.left, box.right - target.right),
     behavior: 'instant',
   });
 }

@@ -29,11 +29,16 @@ const CASES = [
     html: '<p>⟦Votes</p><p>Yes</p><p>Yes⟧</p><p>Total</p>',
     directive: 'Votes,Yes,-Total',
   },
+  {
+    name: 'preserved line feeds',
+    html: '<p style="white-space:pre-line">⟦north \n  south⟧</p>',
+    directive: 'north%0Asouth',
+  },
   { name: 'a line break', html: '<p>⟦north<br>south⟧</p>', directive: 'north,south' },
   {
     name: 'preformatted lines',
     html: '<pre>⟦GET /a\n  Host:  b⟧</pre>',
-    directive: 'GET%20%2Fa,b',
+    directive: 'GET%20%2Fa%0A%20%20Host%3A%20%20b',
   },
   {
     name: 'hidden text',

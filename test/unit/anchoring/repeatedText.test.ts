@@ -43,6 +43,16 @@ test('a short phrase is missing when it recurs only in a new sentence', () =>
     'missing',
   ));
 
+test('a row is unchanged after a table of similar rows is sorted', () => {
+  const rows = Array.from(
+    { length: 80 },
+    (_row, index) => `Total revenue from harbour dues in district ${index} rose as forecast.`,
+  );
+  rows[40] = `⟦${rows[40]}⟧`;
+
+  return expectMatch(rows.join('\n'), [...rows].reverse().join('\n'), 'unchanged');
+});
+
 describe('boilerplate in a filing', () => {
   const NOTICE =
     'These statements involve risks and uncertainties that management cannot predict. Actual results may differ materially. We undertake no obligation to update them, except as the law requires.';
