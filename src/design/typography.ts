@@ -35,3 +35,12 @@ export const TEXT_STYLES = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_STYLES;
+
+/** Titles start large, so they follow the system's text size only this far, as native titles do. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  screenTitle: 1.25,
+  sheetTitle: 1.35,
+  total: 1.5,
+  emptyTitle: 1.7,
+  dialogTitle: 1.7,
+};

@@ -5,12 +5,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_COLUMN, SPACE, SPLIT_MIN_WIDTH } from '../design/layout';
 
 const NARROW_WINDOW_WIDTH = 360;
+const LARGE_FONT_SCALE = 1.3;
 
 /** True inside the split layout's right pane. */
 export const InsidePaneContext = createContext(false);
 
 export function useIsSplitLayout(): boolean {
   return useWindowDimensions().width >= SPLIT_MIN_WIDTH;
+}
+
+/** True when the system's text size is so large that decorations should yield their width to it. */
+export function useIsTextLarge(): boolean {
+  return useWindowDimensions().fontScale > LARGE_FONT_SCALE;
 }
 
 /** Returns the horizontal padding of the current screen or pane. */

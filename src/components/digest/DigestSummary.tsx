@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CAPTURE_TYPE_ICONS } from '../../design/icons';
 import { CORNERS, LIST_GAP, SPACE } from '../../design/layout';
+import { useIsTextLarge } from '../../hooks/useLayout';
 import { useTheme } from '../../hooks/useTheme';
 import {
   CAPTURE_TYPE_LABELS,
@@ -15,10 +16,19 @@ import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 
+const LABEL_WIDTH = 84;
+const DIGIT_WIDTH = 10;
+
 export function DigestSummary({ counts }: { counts: CaptureCounts }): ReactElement {
   const { colors } = useTheme();
   const total = sumCaptureCounts(counts);
   const largestCount = Math.max(1, ...Object.values(counts));
+  const hasBars = !useIsTextLarge();
+  // Equal column widths give the four bars one scale.
+  const { fontScale } = useWindowDimensions();
+  const labelStyle = hasBars ? { minWidth: LABEL_WIDTH * fontScale } : { flex: 1 };
+  const countWidth = formatNumber(largestCount).length * DIGIT_WIDTH * fontScale;
+
   return (
     <Card role="region" aria-label="Summary" style={styles.card}>
       <AppText color="supporting">
@@ -34,18 +44,23 @@ export function DigestSummary({ counts }: { counts: CaptureCounts }): ReactEleme
           style={styles.row}
         >
           <Icon name={CAPTURE_TYPE_ICONS[type]} size="inline" color={type} />
-          <AppText variant="chip" style={styles.label}>
+          <AppText variant="chip" style={labelStyle}>
             {CAPTURE_TYPE_LABELS[type].plural}
           </AppText>
-          <View style={[styles.track, { backgroundColor: colors.selectedFill }]}>
-            <View
-              style={[
-                styles.bar,
-                { width: `${(100 * counts[type]) / largestCount}%`, backgroundColor: colors[type] },
-              ]}
-            />
-          </View>
-          <AppText variant="rowTitle" style={styles.count}>
+          {hasBars && (
+            <View style={[styles.track, { backgroundColor: colors.selectedFill }]}>
+              <View
+                style={[
+                  styles.bar,
+                  {
+                    width: `${(100 * counts[type]) / largestCount}%`,
+                    backgroundColor: colors[type],
+                  },
+                ]}
+              />
+            </View>
+          )}
+          <AppText variant="rowTitle" style={[styles.count, { minWidth: countWidth }]}>
             {formatNumber(counts[type])}
           </AppText>
         </View>
@@ -57,8 +72,7 @@ export function DigestSummary({ counts }: { counts: CaptureCounts }): ReactEleme
 const styles = StyleSheet.create({
   card: { gap: LIST_GAP },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  label: { flexShrink: 1, minWidth: 88 },
   track: { ...CORNERS.round, flex: 1, overflow: 'hidden' },
   bar: { ...CORNERS.round, height: 8 },
-  count: { minWidth: SPACE.xl, textAlign: 'right', fontVariant: ['tabular-nums'] },
+  count: { textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

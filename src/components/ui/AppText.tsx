@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import type { ColorName } from '../../design/colors';
-import { TEXT_STYLES, type TextVariant } from '../../design/typography';
+import { MAX_FONT_SCALES, TEXT_STYLES, type TextVariant } from '../../design/typography';
 import { useTheme } from '../../hooks/useTheme';
 
 export interface AppTextProps extends TextProps {
@@ -17,5 +17,11 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
-  return <Text {...textProps} style={[TEXT_STYLES[variant], { color: colors[color] }, style]} />;
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      {...textProps}
+      style={[TEXT_STYLES[variant], { color: colors[color] }, style]}
+    />
+  );
 }

@@ -26,7 +26,7 @@ export function ScreenHeader({
         <AppText
           role="heading"
           variant="sheetTitle"
-          maxFontSizeMultiplier={1.3}
+
           style={styles.title}
         >
           {title}

@@ -36,7 +36,7 @@ export const WorkspacesHeader = memo(function WorkspacesHeader({
         onPress={() => router.navigate('/settings')}
         style={styles.settings}
       />
-      <AppText role="heading" variant="screenTitle" maxFontSizeMultiplier={1.5}>
+      <AppText role="heading" variant="screenTitle">
         Workspaces
       </AppText>
       {workspaces.length > 0 && (
