@@ -3,7 +3,7 @@ import { createCaptureRepository } from './captures';
 import type { Connection } from './connection';
 import { createDatabase, type Database, type DatabaseOptions } from './database';
 import { createDraftRepository } from './drafts';
-import { migrateDatabase, readSupportedVersion } from './migrations';
+import { migrateDatabase, readSupportedVersion, recreateSchema } from './migrations';
 import { createSavedCopyRepository } from './savedCopies';
 import { selectSettings, updateSettings } from './settings';
 import { createSourceRepository } from './sources';
@@ -26,9 +26,7 @@ const CONNECTION_PRAGMAS = `
 
 async function deleteAll({ runQuery, runWrite }: Database): Promise<void> {
   await runWrite(async (transaction) => {
-    await transaction.executeScript(
-      'DELETE FROM captures; DELETE FROM workspaces; REPLACE INTO settings (id) VALUES (1);',
-    );
+    await recreateSchema(transaction);
     transaction.markChanged(...DATA_TOPICS);
   });
   // VACUUM cannot run inside a transaction.

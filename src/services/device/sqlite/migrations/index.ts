@@ -28,3 +28,14 @@ export async function migrateDatabase(client: SqlClient, version: number): Promi
     });
   }
 }
+
+/** Replaces every table with an empty one, which is much faster than deleting row by row. */
+export async function recreateSchema(client: SqlClient): Promise<void> {
+  // A table is created after those it references, so in this order no drop has to cascade.
+  const tables = await client.selectRows<{ name: string }>(
+    `SELECT name FROM sqlite_schema
+     WHERE type = 'table' AND name NOT GLOB 'sqlite_*' ORDER BY rowid DESC`,
+  );
+  await client.executeScript(tables.map(({ name }) => `DROP TABLE ${name};`).join(''));
+  for (const applyMigration of MIGRATIONS) await applyMigration(client);
+}
