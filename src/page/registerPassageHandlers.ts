@@ -8,6 +8,11 @@ import { postMessage } from './runtime/bridge';
 import type { SelectedQuote } from './selection/selectionTracker';
 
 async function createSnapshot({ range, ...quote }: SelectedQuote): Promise<SelectionSnapshot> {
+  if (range?.collapsed) {
+    // The selection crosses a shadow boundary, which no range can, so its text alone locates it.
+    const textOnlyAnchor = { exact: quote.text, prefix: '', suffix: '' };
+    return { ...quote, anchor: textOnlyAnchor, textFragment: null, pdfPage: null };
+  }
   const [anchor, textFragment] = range
     ? await Promise.all([describeRange(range), createTextFragment(range)])
     : [null, null];

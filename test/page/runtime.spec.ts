@@ -63,6 +63,17 @@ test.describe('location', () => {
     await webView.waitForMessage('location', { url: `${site.origin}/b`, title: 'A' });
   });
 
+  test('follows a router that wrapped pushState before the injection', async ({
+    webView,
+    site,
+  }) => {
+    await webView.openHtml('<script>history.pushState = history.pushState.bind(history)</script>');
+
+    await webView.evaluate(() => history.pushState(null, '', '/b'));
+
+    await webView.waitForMessage('location', { url: `${site.origin}/b` });
+  });
+
   test('follows a title that is set late', async ({ webView }) => {
     const url = await webView.openHtml('');
 

@@ -31,8 +31,12 @@ function observeHistory(listener: () => void): void {
   addEventListener('hashchange', listener);
   // These calls fire no event, and the Navigation API is absent from older iOS versions.
   for (const methodName of ['pushState', 'replaceState'] as const) {
-    const originalMethod = History.prototype[methodName];
-    History.prototype[methodName] = function (...parameters) {
+    // A router that started first may have put a wrapper on the instance.
+    const owner: History = Object.hasOwn(history, methodName)
+      ? history
+      : Object.getPrototypeOf(history);
+    const originalMethod = owner[methodName];
+    owner[methodName] = function (...parameters) {
       originalMethod.apply(this, parameters);
       listener();
     };

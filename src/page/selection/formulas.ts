@@ -18,6 +18,16 @@ const COMBINING_ACCENTS: Record<string, string> = {
   '\u20d7': '\u20d7',
 };
 
+const DOUBLE_STRUCK_LETTERS: Record<string, string> = {
+  C: 'ℂ',
+  E: '𝔼',
+  N: 'ℕ',
+  P: 'ℙ',
+  Q: 'ℚ',
+  R: 'ℝ',
+  Z: 'ℤ',
+};
+
 function groupOperand(text: string): string {
   return OPERAND_PATTERN.test(text) ? text : `(${text})`;
 }
@@ -33,6 +43,13 @@ function formatMultiscripts(element: Element, parts: string[]): string {
   const dividerIndex = [...element.children].findIndex((child) => child.matches('mprescripts'));
   const endIndex = dividerIndex < 0 ? parts.length : dividerIndex;
   return formatPairs(parts.slice(endIndex + 1)) + parts[0] + formatPairs(parts.slice(1, endIndex));
+}
+
+function readLeaf(element: Element): string {
+  // MathML trims ASCII whitespace, and keeps no-break spaces.
+  const text = element.textContent.replace(/[ \t\n]+/g, ' ').replace(/^ | $/g, '');
+  const isDoubleStruck = element.getAttribute('mathvariant') === 'double-struck';
+  return (isDoubleStruck && DOUBLE_STRUCK_LETTERS[text]) || text;
 }
 
 /** Writes presentation MathML on one line, adding parentheses where the layout did the grouping. */
@@ -55,7 +72,8 @@ function linearizeMathMl(element: Element): string {
     case 'munderover':
       return first + formatScripts(second, third);
     case 'msup':
-      return first + formatScripts('', second);
+      // TeX writes the degree sign as a raised ring operator.
+      return first + (second === '∘' ? '°' : formatScripts('', second));
     case 'mover':
       return groupOperand(first) + (COMBINING_ACCENTS[second] ?? formatScripts('', second));
     case 'mmultiscripts':
@@ -68,7 +86,7 @@ function linearizeMathMl(element: Element): string {
     case 'msqrt':
       return `√(${parts.join('')})`;
     case 'mroot':
-      return `${formatScripts('', second)}√(${first})`;
+      return `(${formatScripts('', second)}√${groupOperand(first)})`;
     case 'mfenced':
       return `${element.getAttribute('open') ?? '('}${parts.join(',')}${element.getAttribute('close') ?? ')'}`;
     case 'mtable':
@@ -76,10 +94,7 @@ function linearizeMathMl(element: Element): string {
     case 'mtr':
       return parts.join(' ');
     default:
-      // MathML trims a token's ASCII whitespace, and keeps its no-break spaces.
-      return parts.length
-        ? parts.join('')
-        : element.textContent.replace(/^[ \t\n]+|[ \t\n]+$/g, '');
+      return parts.length ? parts.join('') : readLeaf(element);
   }
 }
 
@@ -88,7 +103,7 @@ export function readFormula(element: Element): string | undefined {
   const math = element.matches('math') ? element : element.querySelector('math');
   if (math) {
     return linearizeMathMl(math)
-      .replace(/\u2061(?=[([])|[\u200b\u2062-\u2064]/g, '')
+      .replace(/\u2061(?=[([_^])|[\u200b\u2062-\u2064]/g, '')
       .replace(/[\s\u2061]+/g, ' ')
       .trim();
   }

@@ -42,7 +42,7 @@ export function observeSelectionInFrames(listener: (changedDocument: Document) =
     view.addEventListener('pagehide', handleSelectionChange);
     view.addEventListener('blur', handleBlur);
     observedDocument.addEventListener('load', handleLoad, true);
-    if (observedDocument.getSelection()?.rangeCount) listener(observedDocument);
+    if (observedDocument.getSelection()?.type === 'Range') listener(observedDocument);
     for (const frame of observedDocument.querySelectorAll('iframe,frame')) {
       observeDocument(getFrameDocument(frame));
     }

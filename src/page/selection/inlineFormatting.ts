@@ -11,7 +11,7 @@ const MIN_SCRIPT_SHIFT = 0.15;
 const NOTE_LINK_SELECTOR = 'a:not([href]),a[href*="#"],a[href^="javascript"],button';
 const COMBINING_STROKE = '\u0336';
 
-function getScriptPosition(
+export function getScriptPosition(
   element: Element,
   style: CSSStyleDeclaration,
   parentStyle: CSSStyleDeclaration,

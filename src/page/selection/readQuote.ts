@@ -35,7 +35,7 @@ function shortenRange(range: Range, { positions }: JoinedTokens, textLength: num
 export function readQuote(selectedRange: AbstractRange): Quote {
   const joined = joinTokens(tokenizeRange(selectedRange, MAX_QUOTE_LENGTH + LOOKAHEAD_LENGTH));
   const quote = limitQuote(joined.text);
-  const range = new Range();
+  const range = document.createRange();
   range.setStart(selectedRange.startContainer, selectedRange.startOffset);
   range.setEnd(selectedRange.endContainer, selectedRange.endOffset);
   if (quote.isTruncated) shortenRange(range, joined, quote.text.length);

@@ -24,7 +24,7 @@ function resolveBoundary(container: Node, offset: number): Boundary {
 
 /** True when `range` starts inside `element`, after some of its text. */
 function startsAfterText(range: AbstractRange, element: Element): boolean {
-  const precedingRange = new Range();
+  const precedingRange = document.createRange();
   precedingRange.setStart(element, 0);
   precedingRange.setEnd(range.startContainer, range.startOffset);
   return /\S/.test(precedingRange.toString());
@@ -114,7 +114,8 @@ export function tokenizeRange(range: AbstractRange, maxLength: number): Token[] 
       if (scriptTokens) return scriptTokens;
       if (style.textDecorationLine.includes('line-through')) tokens = strikeTokens(tokens);
       if (element.localName === 'q' && style.quotes !== 'none') {
-        tokens = [{ text: '“' }, ...tokens, { text: '”' }];
+        if (includesStart()) tokens.unshift({ text: '“' });
+        if (!end.ancestors.has(element)) tokens.push({ text: '”' });
       }
       if (style.display === 'list-item' && includesStart()) {
         const text = readListMarker(element, style.listStyleType);

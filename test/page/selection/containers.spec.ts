@@ -1,6 +1,6 @@
 import { expect, test, type TestWebView } from '../support';
 import { describeQuotes } from './quoteCases';
-import { dragAcrossElement } from './selectText';
+import { captureMarkedText, dragAcrossElement } from './selectText';
 
 const FRAME_STYLE = 'display:block;border:0;width:400px;height:40px';
 const FRAME_HTML = '<!doctype html><body style="margin:0;line-height:40px">10<sup>6</sup> t';
@@ -25,6 +25,7 @@ async function selectFieldText(webView: TestWebView, html: string) {
 describeQuotes('open shadow roots', [
   ['inside one', renderShadowHost('<p>The ⟦levy⟧ rose</p>'), 'levy'],
   ['inside nested ones', renderShadowHost(`a${renderShadowHost('The ⟦levy⟧ rose')}b`), 'levy'],
+  ['ending in one', `<p>⟦One</p>${renderShadowHost('Two⟧ three')}`, 'One\n\nTwo'],
   ['around one', `<p>⟦One</p>${renderShadowHost('Two')}<p>Three⟧</p>`, 'One\n\nTwo\n\nThree'],
   [
     'slots in rendered order',
@@ -40,6 +41,17 @@ test('reports a drag inside a shadow root', async ({ webView }) => {
   await dragAcrossElement(webView, '#host');
 
   await webView.waitForMessage('selection', { text: 'The levy rose' });
+});
+
+test('finds a quote that crosses a shadow boundary again', async ({ webView }) => {
+  const selection = await captureMarkedText(webView, `⟦The levy${renderShadowHost('rose⟧ fast')}`);
+
+  const result = await webView.sendRequest('revealPassage', {
+    anchor: selection!.anchor!,
+    pageNumber: null,
+  });
+
+  expect(result).toEqual({ status: 'unchanged' });
 });
 
 test.describe('frames', () => {

@@ -48,6 +48,13 @@ test('works under a strict Content Security Policy', async ({ webView }) => {
   expect((await webView.sendRequest('getSelection', null))?.anchor?.exact).toBe('The levy rose');
 });
 
+test('works on a page that reuses the names of DOM globals', async ({ webView }) => {
+  const html =
+    '<script>function Range() {} function Node() {}</script><form name="host">The ⟦levy⟧ rose</form>';
+
+  expect(await captureMarkedText(webView, html)).toMatchObject({ text: 'levy' });
+});
+
 test('works before a slow page has loaded', async ({ webView, site }) => {
   const url = site.addRoute('/slow', (_request, response) => {
     response.writeHead(200, { 'content-type': 'text/html; charset=utf-8' });

@@ -78,6 +78,21 @@ describeQuotes('formulas', [
     'So ((a+b)/(2√(n))) holds',
   ],
   [
+    'the index of a root is not an exponent',
+    'So <math><mn>2</mn><mroot><mn>8</mn><mn>3</mn></mroot></math> holds',
+    'So 2(³√8) holds',
+  ],
+  [
+    'a raised ring is a degree sign',
+    'At <math><msup><mn>30</mn><mo>∘</mo></msup></math> N',
+    'At 30° N',
+  ],
+  [
+    'a number set keeps its letter',
+    'In <math><mi mathvariant="double-struck">R</mi></math> only',
+    'In ℝ only',
+  ],
+  [
     'an accent stays on its letter',
     'The mean <math><mover><mi>x</mi><mo>¯</mo></mover></math> fell',
     'The mean x\u0304 fell',

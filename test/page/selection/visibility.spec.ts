@@ -36,5 +36,6 @@ describeQuotes('a quote keeps', [
   ['text hidden only from screen readers', 'a <span aria-hidden="true">b</span> c', 'a b c'],
   ['an emoji drawn as an image', 'Good <img class="emoji" alt="👍"> work', 'Good 👍 work'],
   ['the marks of a q element', 'She said <q>no</q>.', 'She said “no”.'],
+  ['only the selected mark of a q element', '⟦She said <q>no⟧ doubt</q>.', 'She said “no'],
   ['deleted text apart', 'Pay <del>10</del><ins>20</ins>', 'Pay 1\u03360\u033620'],
 ]);
