@@ -20,8 +20,8 @@ export const test = baseTest.extend<{ site: Site; webView: TestWebView }, { engi
     async ({ playwright, launchOptions }, provide, { project }) => {
       if (project.name === 'page-webkit') {
         const session = await startWebKitSession();
-        await provide({ name: 'webkit', driver: await createWebKitDriver(session) });
-        await session.close();
+        await provide({ name: 'webkit', driver: createWebKitDriver(session) });
+        session.close();
       } else {
         const browser = await playwright.chromium.launch(launchOptions);
         await provide({ name: 'chromium', browser });

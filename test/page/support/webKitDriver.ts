@@ -1,22 +1,16 @@
 import { expect } from '@playwright/test';
 
-import { VIEWPORT, type BrowserDriver, type Point } from './browserDriver';
+import type { BrowserDriver, Point } from './browserDriver';
 import type { WebKitSession } from './webKitSession';
 
 function createMoveAction({ x, y }: Point) {
   return { type: 'pointerMove', x: Math.round(x), y: Math.round(y) };
 }
 
-export async function createWebKitDriver(session: WebKitSession): Promise<BrowserDriver> {
+export function createWebKitDriver(session: WebKitSession): BrowserDriver {
   function evaluate(expression: string) {
     return session.sendCommand('/execute/sync', { script: `return ${expression};`, args: [] });
   }
-
-  const toolbarHeight = (await evaluate('outerHeight - innerHeight')) as number;
-  await session.sendCommand('/window/rect', {
-    width: VIEWPORT.width,
-    height: VIEWPORT.height + toolbarHeight,
-  });
 
   return {
     evaluate,
