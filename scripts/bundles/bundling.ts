@@ -6,6 +6,17 @@ import { build, type BuildOptions } from 'esbuild';
 export const PROJECT_ROOT = path.resolve(__dirname, '../..');
 export const GENERATED_DIRECTORY = path.join(PROJECT_ROOT, 'src/generated');
 
+/**
+ * esbuild leaves non-ASCII characters in regular expression literals. A single one makes Hermes
+ * store the whole script at two bytes per character.
+ */
+function escapeNonAscii(script: string): string {
+  return script.replace(
+    /[\u0080-\uffff]/g,
+    (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+}
+
 /** Bundles `entryPoint`, a path relative to the project root, into one minified script. */
 export async function bundlePageScript(
   entryPoint: string,
@@ -22,7 +33,7 @@ export async function bundlePageScript(
     ...options,
     write: false,
   });
-  return outputFiles.map((file) => file.text).join('');
+  return escapeNonAscii(outputFiles.map((file) => file.text).join(''));
 }
 
 /** Writes `src/generated/<moduleName>.ts`, which exports each entry of `strings` as a constant. */
