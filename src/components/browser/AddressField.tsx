@@ -7,7 +7,7 @@ import { useSetting } from '../../hooks/appContext';
 import { useBrowser, useBrowserState } from '../../hooks/browser/browserContext';
 import { useTheme } from '../../hooks/useTheme';
 import { BLANK_URL } from '../../lib/address/resolveAddress';
-import { formatUrl, getDomain, parseLocalFileUrl } from '../../lib/urls';
+import { formatUrl, getDomain, parseLocalFileUrl, parseWebUrl } from '../../lib/urls';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 
@@ -26,7 +26,7 @@ function RestingLabel({ url }: { url: string }): ReactElement {
           color={isBlank ? 'supporting' : 'ink'}
           numberOfLines={1}
           // The end of a host name is the part that identifies the site.
-          ellipsizeMode={isBlank ? 'tail' : 'head'}
+          ellipsizeMode={parseWebUrl(url) ? 'head' : 'tail'}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
           {isBlank ? FIELD_LABEL : getDomain(url)}

@@ -1,5 +1,6 @@
 import { lazy, memo, Suspense, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { PAGE_SCRIPT } from '../../generated/pageScript';
 import { useServices } from '../../hooks/appContext';
@@ -56,7 +57,15 @@ export const PageArea = memo(function PageArea(): ReactElement {
     <>
       {/* A view that React Native flattened would be recreated when `aria-hidden` changes. */}
       <View collapsable={false} style={styles.fill} aria-hidden={overlay !== null}>
-        <PageWebView />
+        {/* Android's edge-to-edge window keeps its size. WKWebView avoids the keyboard itself. */}
+        <KeyboardAvoidingView
+          enabled={Platform.OS === 'android'}
+          behavior="padding"
+          automaticOffset
+          style={styles.fill}
+        >
+          <PageWebView />
+        </KeyboardAvoidingView>
       </View>
       {overlay && (
         <OpaqueLayer>

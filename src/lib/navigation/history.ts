@@ -83,8 +83,10 @@ export function findTraversalTarget(
   canWebViewTraverse: boolean,
 ): number | 'webView' | null {
   const adjacentIndex = history.index + step;
-  if (!history.entries[adjacentIndex]) return null;
-  if (getCurrentEntry(history)?.kind !== 'page') return adjacentIndex;
+  const hasAdjacentEntry = history.entries[adjacentIndex] !== undefined;
+  if (getCurrentEntry(history)?.kind !== 'page') return hasAdjacentEntry ? adjacentIndex : null;
+  // Opening a PDF drops the forward entries here, but not in the web view.
+  if (step === 1 && !hasAdjacentEntry) return null;
   const nonPageIndex = findNearestIndex(history, step, (entry) => !isPage(entry));
   return canWebViewTraverse && nonPageIndex !== adjacentIndex ? 'webView' : nonPageIndex;
 }

@@ -180,6 +180,20 @@ describe('opening a URL', () => {
     expect(webView.listCommands()).toEqual(['reload']);
   });
 
+  test('during a load stops that load first', async () => {
+    const { webView } = await renderLoadingPage(URL_A);
+    webView.commitLoad();
+
+    await submitAddress(URL_B);
+    webView.abortLoad();
+    webView.startSourceLoad();
+    await advanceTime();
+
+    expect(webView.listCommands()).toEqual(['stopLoading']);
+    expect(listNativeWebViews()).toHaveLength(1);
+    expect(getButton('Stop')).toBeEnabled();
+  });
+
   test('that is still the source after a followed link changes the source', async () => {
     const { webView } = await renderPage(URL_A, 'A');
     const previousSource = webView.getProps().newSource;

@@ -40,6 +40,14 @@ describe('within one document', () => {
     expect(getButton('Stop')).toBeEnabled();
   });
 
+  test('an entry with an unchanged URL enables Back', async () => {
+    const { webView } = await renderPage(URL_A, 'A');
+
+    webView.pushState(URL_A);
+
+    expect(getButton('Back')).toBeEnabled();
+  });
+
   test('a jump to a fragment is no visit and no load', async () => {
     const { webView, listVisits } = await renderPage(URL_A, 'A');
 

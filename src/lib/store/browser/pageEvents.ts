@@ -39,16 +39,19 @@ function adoptPageNavigation(session: BrowserSession): void {
   if (!isAwaitingWebView(session)) session.navigation = createNavigation();
 }
 
+/** A request can end with no commit: on status 204, or by going back to an entry with the same URL. */
+function discardEndedRequest(session: BrowserSession): void {
+  const isPageIdle = !session.overlay && !session.pageView.getState().isLoading;
+  if (isPageIdle && isAwaitingWebView(session)) session.navigation = createNavigation();
+}
+
 /** Returns whether the web view may carry out `request`. A likely PDF opens in the viewer instead. */
 export function decideNavigation(session: BrowserSession, request: NavigationRequest): boolean {
   const { url, isTopFrame, requiresWebView } = request;
   const isAllowed = hasAllowedScheme(request);
   if (!isTopFrame) return isAllowed;
   if (isPageInactive(session)) return isAllowed && requiresWebView === true;
-  // A request that ended without a page, such as with status 204, is not continued by a link.
-  const isPageIdle = !session.overlay && !session.pageView.getState().isLoading;
-  if (isPageIdle && session.navigation.request?.kind === 'load')
-    session.navigation = createNavigation();
+  if (!requiresWebView) discardEndedRequest(session);
   if (!isAllowed) {
     reportUnsupportedLink(session);
     return false;
