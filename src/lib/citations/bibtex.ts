@@ -1,9 +1,9 @@
 import dayjs from 'dayjs';
 
 import type { Author } from '../../protocol/citationMetadata';
+import { getYear } from '../../protocol/citations/parseDate';
 import type { KeyedSource } from './citationKeys';
 import { collapseWhitespace, getPublicUrl, getShortName, getSourceTitle } from './formatReference';
-import { getYear } from './parseDate';
 
 /** Braces are spelled out because BibTeX counts `\{` and `\}` when it balances a field. */
 const LATEX_COMMANDS: Record<string, string> = {

@@ -2,12 +2,12 @@ import * as v from 'valibot';
 
 import { MAX_AUTHOR_COUNT, MAX_FIELD_LENGTH } from '../../protocol/citationLimits';
 import type { Author, CitationMetadata } from '../../protocol/citationMetadata';
+import { parseAuthorName, splitAuthorNames } from '../../protocol/citations/parseAuthors';
+import { isAmbiguousDate, parseDate } from '../../protocol/citations/parseDate';
+import { parseDoi } from '../../protocol/citations/parseDoi';
 import type { CitationField } from '../models/source';
 import { formatNumber } from '../numbers';
 import { collapseWhitespace } from './formatReference';
-import { parseAuthorName, splitAuthorNames } from './parseAuthors';
-import { isAmbiguousDate, parseDate } from './parseDate';
-import { parseDoi } from './parseDoi';
 
 export type CitationFormValues = Record<CitationField, string>;
 

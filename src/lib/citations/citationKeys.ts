@@ -1,7 +1,7 @@
+import { getYear } from '../../protocol/citations/parseDate';
 import type { Source } from '../models/source';
 import { getDomain } from '../urls';
 import { getShortName } from './formatReference';
-import { getYear } from './parseDate';
 
 export interface KeyedSource extends Source {
   citationKey: string;

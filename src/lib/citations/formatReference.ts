@@ -1,9 +1,9 @@
 import type { Author, CitationMetadata } from '../../protocol/citationMetadata';
+import { getYear } from '../../protocol/citations/parseDate';
+import { createDoiUrl } from '../../protocol/citations/parseDoi';
 import type { Capture } from '../models/capture';
 import type { Source } from '../models/source';
 import { getDomain, parseWebUrl } from '../urls';
-import { getYear } from './parseDate';
-import { createDoiUrl } from './parseDoi';
 
 const MAX_LISTED_AUTHOR_COUNT = 20;
 

@@ -1,9 +1,9 @@
 import dayjs from 'dayjs';
 
 import type { Author } from '../../protocol/citationMetadata';
+import { getYear } from '../../protocol/citations/parseDate';
 import type { KeyedSource } from './citationKeys';
 import { collapseWhitespace, getPublicUrl, getSourceTitle } from './formatReference';
-import { getYear } from './parseDate';
 
 type RisField = [tag: string, value: string];
 

@@ -1,4 +1,3 @@
-import { getPageKey } from '../../lib/urls';
 import { PAGE_API_NAME } from '../../protocol/constants';
 import type { TagGroup } from './tagGroup';
 
@@ -23,7 +22,7 @@ export function isCurrentUrl(url: string): boolean {
   const [claimedRoute, currentRoute] = [resolveUrl(url), location].map((address) => {
     if (!address) return null;
     const routeFragment = /^#[/!]/.test(address.hash) ? address.hash : '';
-    return getPageKey(location.origin + address.pathname + address.search) + routeFragment;
+    return address.pathname.replace(/\/$/, '') + address.search + routeFragment;
   });
   return url !== '' && claimedRoute === currentRoute;
 }

@@ -1,11 +1,11 @@
+import type { Author } from '../../protocol/citationMetadata';
 import {
   parseAuthorList,
   parseAuthorName,
   splitAuthorNames,
-} from '../../lib/citations/parseAuthors';
-import { parseDate } from '../../lib/citations/parseDate';
-import { parseDoi } from '../../lib/citations/parseDoi';
-import type { Author } from '../../protocol/citationMetadata';
+} from '../../protocol/citations/parseAuthors';
+import { parseDate } from '../../protocol/citations/parseDate';
+import { parseDoi } from '../../protocol/citations/parseDoi';
 import { describesCurrentPage, isInDocumentTitle } from './currentPage';
 import { cleanValue, formatPageRange, parseFirst, type TagGroup } from './tagGroup';
 

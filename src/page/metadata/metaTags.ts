@@ -1,6 +1,6 @@
-import { parseAuthorList, parseAuthorName } from '../../lib/citations/parseAuthors';
-import { parseDate } from '../../lib/citations/parseDate';
-import { parseDoi } from '../../lib/citations/parseDoi';
+import { parseAuthorList, parseAuthorName } from '../../protocol/citations/parseAuthors';
+import { parseDate } from '../../protocol/citations/parseDate';
+import { parseDoi } from '../../protocol/citations/parseDoi';
 import { cleanValue, formatPageRange, parseFirst, type TagGroup } from './tagGroup';
 
 /** The non-empty values of a document's `<meta>` elements. */

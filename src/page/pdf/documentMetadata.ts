@@ -1,6 +1,6 @@
-import { parseAuthorList } from '../../lib/citations/parseAuthors';
-import { parseDate } from '../../lib/citations/parseDate';
-import { parseDoi } from '../../lib/citations/parseDoi';
+import { parseAuthorList } from '../../protocol/citations/parseAuthors';
+import { parseDate } from '../../protocol/citations/parseDate';
+import { parseDoi } from '../../protocol/citations/parseDoi';
 import { MAX_AUTHOR_COUNT, MAX_FIELD_LENGTH } from '../../protocol/citationLimits';
 import type { CitationMetadata } from '../../protocol/citationMetadata';
 import { truncateText } from '../../protocol/truncateText';

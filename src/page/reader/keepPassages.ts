@@ -1,5 +1,5 @@
-import { containsPassage } from '../../lib/savedCopies/passageText';
 import type { TextAnchor } from '../../protocol/anchor';
+import { containsPassage } from '../../protocol/copyText';
 import { locateAnchors } from '../anchoring/locateAnchors';
 import { createTextIndex, findLowerBound, type TextSpan } from '../anchoring/textIndex';
 import { getMarkerIds } from './passageMarkers';

@@ -4,7 +4,8 @@ import { MATHML_ATTRIBUTE_NAMES, MATHML_TAG_NAMES } from './sanitizeCopy';
 
 function renderMathElement(element: Element): string {
   const { localName } = element;
-  if (localName.startsWith('annotation')) return '';
+  // `annotation`, the formula's TeX source, is kept because anchors include it.
+  if (localName === 'annotation-xml') return '';
   const attributes = element
     .getAttributeNames()
     .filter((name) => MATHML_ATTRIBUTE_NAMES.has(name))

@@ -1,4 +1,3 @@
-import { decodePathSegment, removeFragment } from '../../lib/urls';
 import { renderTag, type Attribute } from './markup';
 import { renderLeaf } from './renderLeaf';
 import { HTML_ATTRIBUTE_NAMES, isSafeAttribute } from './sanitizeCopy';
@@ -22,10 +21,10 @@ function isSeparator(node: SnapshotNode): boolean {
 
 /** Returns the kept nodes of `root`, followed by `appendixHtml`, as one element. */
 export function renderSnapshot(root: SnapshotElement, appendixHtml: string): string {
-  const pageUrl = removeFragment(location.href);
+  const [pageUrl] = location.href.split('#');
   const linkedIds = new Set(
-    [...document.querySelectorAll('a[href*="#"]')].map((link) =>
-      decodePathSegment(link.getAttribute('href')?.split('#')[1] ?? ''),
+    [...document.querySelectorAll('a[href*="#"]')].map(
+      (link) => link.getAttribute('href')?.split('#')[1],
     ),
   );
 
@@ -40,7 +39,7 @@ export function renderSnapshot(root: SnapshotElement, appendixHtml: string): str
     const isKept =
       HTML_ATTRIBUTE_NAMES.has(name) ||
       (name === 'value' && tagName === 'li') ||
-      (name === 'id' && linkedIds.has(source.id));
+      (name === 'id' && (linkedIds.has(source.id) || linkedIds.has(encodeURI(source.id))));
     return isKept ? source.getAttribute(name) : null;
   }
 

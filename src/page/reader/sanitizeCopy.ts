@@ -8,9 +8,9 @@ export const HTML_TAG_NAMES = new Set(
 );
 
 export const MATHML_TAG_NAMES = new Set(
-  `math menclose merror mfenced mfrac mi mlabeledtr mmultiscripts mn mo mover mpadded mphantom
-  mprescripts mroot mrow ms mspace msqrt mstyle msub msubsup msup mtable mtd mtext mtr munder
-  munderover none semantics`.split(/\s+/),
+  `annotation math menclose merror mfenced mfrac mi mlabeledtr mmultiscripts mn mo mover mpadded
+  mphantom mprescripts mroot mrow ms mspace msqrt mstyle msub msubsup msup mtable mtd mtext mtr
+  munder munderover none semantics`.split(/\s+/),
 );
 
 export const HTML_ATTRIBUTE_NAMES = new Set(

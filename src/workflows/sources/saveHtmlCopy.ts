@@ -1,8 +1,8 @@
 import type { Capture } from '../../lib/models/capture';
 import type { SavedCopy } from '../../lib/models/savedCopy';
 import type { PageConnection } from '../../lib/pageChannel/connection';
-import { containsPassage, extractCopyText } from '../../lib/savedCopies/passageText';
 import type { TextAnchor } from '../../protocol/anchor';
+import { containsPassage, extractCopyText } from '../../protocol/copyText';
 import { readCopyHtml, storeCopy, type CopyServices } from './copyFiles';
 
 /** Bounds the work per capture on a page that changes constantly and so has many copies. */

@@ -108,7 +108,8 @@ const MARKUP = {
   'a raised span': '10<span style="position:relative;top:-0.5em;font-size:70%">6</span> t',
   'a table': '<table><tr><th>Year<th>Rate<tr><td><td>5%</table>',
   'a formula with a drawn twin': `<span class="katex"><span style="position:absolute;clip:rect(1px,1px,1px,1px)">
-    <math><msup><mi>x</mi><mn>2</mn></msup></math></span><span aria-hidden="true">x2</span></span> grows`,
+    <math><semantics><msup><mi>x</mi><mn>2</mn></msup><annotation>x^2</annotation></semantics></math>
+    </span><span aria-hidden="true">x2</span></span> grows`,
   'a lettered list': '<ol start="3" style="list-style:lower-alpha"><li>Pay<li>Leave</ol>',
   'struck-out text': 'at <span style="text-decoration:line-through">five</span> six',
   'a struck-out paragraph': '<p style="text-decoration:line-through">Repealed</p><p>In force</p>',

@@ -1,6 +1,6 @@
-import { parseAuthorList, parseAuthorName } from '../../../src/lib/citations/parseAuthors';
-import { isAmbiguousDate, parseDate } from '../../../src/lib/citations/parseDate';
-import { createDoiUrl, parseDoi } from '../../../src/lib/citations/parseDoi';
+import { parseAuthorList, parseAuthorName } from '../../../src/protocol/citations/parseAuthors';
+import { isAmbiguousDate, parseDate } from '../../../src/protocol/citations/parseDate';
+import { createDoiUrl, parseDoi } from '../../../src/protocol/citations/parseDoi';
 import { createLiteral, createPerson } from '../../fixtures/sources';
 
 describe('parseAuthorName', () => {

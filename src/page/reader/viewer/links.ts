@@ -1,4 +1,3 @@
-import { decodePathSegment } from '../../../lib/urls';
 import type { OpenLinkMessage } from '../../../protocol/copyViewer';
 import { postMessage } from '../../runtime';
 
@@ -7,7 +6,9 @@ export function handleLinkClick(event: MouseEvent): void {
   const href = (event.target as Element).closest('[href]')?.getAttribute('href');
   if (typeof href !== 'string') return;
   event.preventDefault();
-  const target = href.startsWith('#') && document.getElementById(decodePathSegment(href.slice(1)));
+  const target = [...document.querySelectorAll('[id]')].find(
+    ({ id }) => href === `#${id}` || href === `#${encodeURI(id)}`,
+  );
   if (target) target.scrollIntoView();
   else postMessage<OpenLinkMessage>({ kind: 'openLink', href });
 }

@@ -152,6 +152,10 @@ math {
   overflow: auto hidden;
 }
 
+annotation {
+  display: none;
+}
+
 math[display='block'] {
   padding: 0.5em 0;
 }

@@ -1,4 +1,4 @@
-import type { Author } from '../../protocol/citationMetadata';
+import type { Author } from '../citationMetadata';
 import { isOrganizationName } from './organizationNames';
 
 const MAX_PERSON_WORD_COUNT = 5;

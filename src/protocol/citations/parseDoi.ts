@@ -1,6 +1,5 @@
-import { decodePathSegment } from '../urls';
-
 const RESOLVER_URL_PATTERN = /^(?:https?:\/\/)?(?:dx\.|www\.)?doi\.org\/([^?#]+)/i;
+const ASCII_ESCAPE_PATTERN = /%[2-7][\da-f]/gi;
 const LABEL_PATTERN = /^(?:info:doi\/|urn:doi:|doi(?!\.)\s*:?\s*)/i;
 const DOI_PATTERN = /^10\.\d{4,9}(?:\.\d+)*\/\S+$/;
 
@@ -14,7 +13,9 @@ export function parseDoi(text: string): string {
     .trim()
     .replace(LABEL_PATTERN, '');
   const resolverPath = RESOLVER_URL_PATTERN.exec(identifier)?.[1];
-  const doi = (resolverPath ? decodePathSegment(resolverPath) : identifier).replace(/[.,;]$/, '');
+  const doi = (
+    resolverPath?.replace(ASCII_ESCAPE_PATTERN, decodeURIComponent) ?? identifier
+  ).replace(/[.,;]$/, '');
   return DOI_PATTERN.test(doi) ? doi : '';
 }
 
