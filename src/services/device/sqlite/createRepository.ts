@@ -13,6 +13,8 @@ import { exportRecords } from './transfer/exportRecords';
 import { importRecords } from './transfer/importRecords';
 import { createWorkspaceRepository } from './workspaces';
 
+/** Applies to a new file. Rows are large, and larger pages save file operations in bulk writes. */
+const PAGE_BYTES = 16 * 1024;
 const PAGE_CACHE_KIBIBYTES = 32 * 1024;
 
 // None of these writes to the file. The journal mode stays at its default, DELETE: unlike a
@@ -22,6 +24,7 @@ const CONNECTION_PRAGMAS = `
   PRAGMA foreign_keys = ON;
   PRAGMA secure_delete = ON;
   PRAGMA synchronous = EXTRA;
+  PRAGMA page_size = ${PAGE_BYTES};
   PRAGMA cache_size = -${PAGE_CACHE_KIBIBYTES};`;
 
 async function deleteAll({ runQuery, runWrite }: Database): Promise<void> {
