@@ -1,5 +1,5 @@
 import { isElement, isText } from '../selection/flatTree';
-import { isNodeVisible } from './nodeVisibility';
+import { findBlock, isNodeVisible } from './nodeVisibility';
 import { runInSlices, type Task } from './slices';
 import { findLowerBound, indexText, type TextIndex, type TextSpan } from './textIndex';
 
@@ -112,6 +112,25 @@ export function readNodeSlice({ node, start, end }: NodeSlice): string {
   return node.data.slice(start, end);
 }
 
+function isHidden(index: DomIndex, span: TextSpan): boolean {
+  return !listNodeSlices(index, span).some(
+    (slice) => /\S/.test(readNodeSlice(slice)) && isNodeVisible(slice.node),
+  );
+}
+
+/** A float counts as inline, because it may be the drop cap of a word. */
+function isInline({ display, float }: CSSStyleDeclaration): boolean {
+  return /^(inline|contents|ruby)|math/.test(display) || float !== 'none';
+}
+
+function hasLayoutGap({ nodes, nodeStarts }: DomIndex, offset: number): boolean {
+  const nodeIndex = findLowerBound(nodeStarts, offset);
+  return (
+    nodeStarts[nodeIndex] === offset &&
+    findBlock(nodes[nodeIndex - 1], isInline) !== findBlock(nodes[nodeIndex], isInline)
+  );
+}
+
 function* indexTree(root: Node): Task<DomIndex> {
   const lists = { nodes: [], nodeStarts: [], nodeEnds: [], innerRoots: [] };
   const traversal = { ...lists, stack: [root], parts: [], length: 0, needsSeparator: false };
@@ -119,16 +138,12 @@ function* indexTree(root: Node): Task<DomIndex> {
     visitNodes(traversal);
     yield;
   }
-  const index: DomIndex = {
-    ...(yield* indexText(traversal.parts.join(''))),
-    ...lists,
-    isHidden: (span) =>
-      !listNodeSlices(index, span).some(
-        (slice) => /\S/.test(readNodeSlice(slice)) && isNodeVisible(slice.node),
-      ),
-  };
-  // A tree that is not displayed has no layout to tell hidden text from visible text.
-  if (!document.contains(root)) index.isHidden = undefined;
+  const index: DomIndex = { ...(yield* indexText(traversal.parts.join(''))), ...lists };
+  // A tree that is not displayed has no layout.
+  if (document.contains(root)) {
+    index.isHidden = (span): boolean => isHidden(index, span);
+    index.hasLayoutGap = (offset): boolean => hasLayoutGap(index, offset);
+  }
   return index;
 }
 

@@ -4,12 +4,16 @@ import { indexText, toTextSpan, type TextIndex, type TextSpan } from './textInde
 /** A combining mark or trailing jamo, which belongs to the character before it. */
 const CONTINUATION_PATTERN = /[\p{M}\u1160-\u11ff]/u;
 
-/** Whether white space precedes the folded character at `foldedOffset`. */
-function hasGapBefore({ text, textOffsets }: TextIndex, foldedOffset: number): boolean {
+/** Whether a word gap precedes the folded character at `foldedOffset`. */
+function hasGapBefore(
+  { text, textOffsets, hasLayoutGap }: TextIndex,
+  foldedOffset: number,
+): boolean {
   const start = textOffsets[foldedOffset - 1] + 1;
   const end = textOffsets[foldedOffset];
+  if (start === end) return hasLayoutGap?.(end) ?? false;
   // U+FEFF counts as white space in regular expressions, but has no width.
-  return start < end && /[^\S\ufeff]/.test(text.slice(start, end));
+  return /[^\S\ufeff]/.test(text.slice(start, end));
 }
 
 function hasSameGaps(index: TextIndex, start: number, query: TextIndex): boolean {

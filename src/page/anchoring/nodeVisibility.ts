@@ -9,6 +9,14 @@ export function listEnclosingElements(node: Node): Element[] {
   return listFlatAncestors(node).filter(isElement);
 }
 
+/** Returns the nearest element around `node` for whose style `isInline` returns false. */
+export function findBlock(
+  node: Node,
+  isInline: (style: CSSStyleDeclaration) => boolean,
+): Element | undefined {
+  return listEnclosingElements(node).find((element) => !isInline(getComputedStyle(element)));
+}
+
 export function getFrameElement(node: Node): Element | null {
   const { ownerDocument } = node;
   return ownerDocument === document ? null : (ownerDocument?.defaultView?.frameElement ?? null);

@@ -1,10 +1,13 @@
 // Caches the index of this page. Nothing is observed or retained while the index is not in use.
 import { buildDomIndex, type DomIndex } from './domIndex';
+import { getRangeSpan } from './domRanges';
+import type { TextSpan } from './textIndex';
 
 /** How long an index without subscribers is kept for the next capture or search. */
 const RELEASE_DELAY_MS = 10_000;
 
 const listeners = new Set<() => void>();
+const awaitedElementNames = new Set<string>();
 let cachedIndex: Promise<DomIndex> | null = null;
 let observation: { observer: MutationObserver; controller: AbortController } | null = null;
 let releaseTimer: ReturnType<typeof setTimeout> | undefined;
@@ -37,6 +40,15 @@ function observeRoot(root: Node): void {
   });
 }
 
+/** A custom element attaches its shadow root when it is defined, which causes no mutation. */
+function observeDefinitions(root: Node): void {
+  for (const { localName } of (root as ParentNode).querySelectorAll(':not(:defined,[is])')) {
+    if (awaitedElementNames.has(localName)) continue;
+    awaitedElementNames.add(localName);
+    void customElements.whenDefined(localName).then(invalidateIndex);
+  }
+}
+
 async function buildPageIndex(): Promise<DomIndex> {
   observation ??= {
     observer: new MutationObserver(invalidateIndex),
@@ -45,6 +57,7 @@ async function buildPageIndex(): Promise<DomIndex> {
   observeRoot(document);
   const index = await buildDomIndex(document.body ?? document);
   index.innerRoots.forEach(observeRoot);
+  [document, ...index.innerRoots].forEach(observeDefinitions);
   return index;
 }
 
@@ -55,6 +68,23 @@ export function getPageIndex(): Promise<DomIndex> {
   releaseTimer = setTimeout(releaseIfUnused, RELEASE_DELAY_MS);
   cachedIndex ??= buildPageIndex();
   return cachedIndex;
+}
+
+/** Returns the page's index and the span of `range` in it, or null if it covers no indexed text. */
+export async function indexRange(
+  range: Range,
+): Promise<{ index: DomIndex; span: TextSpan } | null> {
+  // The range of a selection changes with the selection, also while the page is being indexed.
+  const frozenRange = range.cloneRange();
+  const root = range.startContainer.getRootNode();
+  let index = await getPageIndex();
+  // A shadow root can be attached unobserved.
+  if (root !== document && !index.innerRoots.includes(root)) {
+    invalidateIndex();
+    index = await getPageIndex();
+  }
+  const span = getRangeSpan(index, frozenRange);
+  return span && { index, span };
 }
 
 /** Calls `listener` when an index from `getPageIndex` becomes stale. Returns the unsubscriber. */

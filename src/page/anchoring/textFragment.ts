@@ -2,8 +2,7 @@
 import { MAX_TEXT_FRAGMENT_LENGTH } from '../../protocol/constants';
 import { isSpanHidden } from './chooseCandidate';
 import type { DomIndex } from './domIndex';
-import { getRangeSpan } from './domRanges';
-import { getPageIndex } from './pageIndex';
+import { indexRange } from './pageIndex';
 import { runInSlices, type Task } from './slices';
 import { toFoldedSpan, type TextSpan } from './textIndex';
 import { findVisibleOffset, listRunWords, readRenderedText } from './textRuns';
@@ -49,7 +48,7 @@ function listWordsUntil(index: DomIndex, offset: number): TextSpan[] {
  * Whether a browser, which takes the first match of a directive, arrives at `terms`. Folded text
  * ignores word boundaries, so this may see an earlier match that a browser would skip.
  */
-function isFirstMatch(index: DomIndex, terms: Terms): boolean {
+function* isFirstMatch(index: DomIndex, terms: Terms): Task<boolean> {
   const { folded, textOffsets } = index;
   const readFolded = (span: TextSpan): string => {
     const { start, end } = toFoldedSpan(index, span);
@@ -67,7 +66,12 @@ function isFirstMatch(index: DomIndex, terms: Terms): boolean {
     return step > 0 ? folded.startsWith(expected, start) : folded.endsWith(expected, end);
   }
 
-  function isFirst(term: TextSpan, from: number, prefix?: TextSpan, suffix?: TextSpan): boolean {
+  function* isFirst(
+    term: TextSpan,
+    from: number,
+    prefix?: TextSpan,
+    suffix?: TextSpan,
+  ): Task<boolean> {
     const query = readFolded(term);
     const ownStart = toFoldedSpan(index, term).start;
     let start = folded.indexOf(query, from);
@@ -75,14 +79,17 @@ function isFirstMatch(index: DomIndex, terms: Terms): boolean {
       const match = { start, end: start + query.length };
       const isInContext = hasContext(match, prefix, -1) && hasContext(match, suffix, 1);
       if (isInContext && !isSpanHidden(index, match)) return false;
+      yield;
     }
     return true;
   }
 
   const { prefix, start, end, suffix } = terms;
-  return end
-    ? isFirst(start, 0, prefix) && isFirst(end, toFoldedSpan(index, start).end, undefined, suffix)
-    : isFirst(start, 0, prefix, suffix);
+  if (!end) return yield* isFirst(start, 0, prefix, suffix);
+  return (
+    (yield* isFirst(start, 0, prefix)) &&
+    (yield* isFirst(end, toFoldedSpan(index, start).end, undefined, suffix))
+  );
 }
 
 function formatDirective(index: DomIndex, { prefix, start, end, suffix }: Terms): string {
@@ -109,7 +116,9 @@ function* findTerms(index: DomIndex, span: TextSpan): Task<Terms | null> {
   const lastWords = listWordsUntil(index, span.end).filter((word) => word.end > span.start);
   if (firstWords.length === 0 || lastWords.length === 0) return null;
   const quoteEnd = lastWords[lastWords.length - 1].end;
+  yield;
   const wordsBefore = listWordsUntil(index, firstWords[0].start);
+  yield;
   const wordsAfter = listWordsFrom(index, quoteEnd);
 
   for (const [wordCount, contextWordCount] of TERM_WORD_COUNTS) {
@@ -123,7 +132,7 @@ function* findTerms(index: DomIndex, span: TextSpan): Task<Terms | null> {
       end: joinWords(lastWords.filter((word) => word.start >= start.end).slice(-wordCount)),
       suffix: joinWords(wordsAfter.slice(0, contextWordCount)),
     };
-    if (isFirstMatch(index, terms)) return terms;
+    if (yield* isFirstMatch(index, terms)) return terms;
   }
   return null;
 }
@@ -132,10 +141,10 @@ function* findTerms(index: DomIndex, span: TextSpan): Task<Terms | null> {
 export async function createTextFragment(range: Range): Promise<string | null> {
   // A directive does not search frames.
   if (range.startContainer.ownerDocument !== document) return null;
-  const frozenRange = range.cloneRange();
-  const index = await getPageIndex();
-  const span = getRangeSpan(index, frozenRange);
-  const terms = span && (await runInSlices(findTerms(index, span)));
+  const indexedRange = await indexRange(range);
+  if (!indexedRange) return null;
+  const { index, span } = indexedRange;
+  const terms = await runInSlices(findTerms(index, span));
   const directive = terms && formatDirective(index, terms);
   return directive && directive.length <= MAX_TEXT_FRAGMENT_LENGTH ? directive : null;
 }

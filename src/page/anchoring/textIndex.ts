@@ -15,6 +15,8 @@ export interface TextIndex {
   textOffsets: Int32Array;
   /** Whether no part of `span` is rendered. Absent when all text is visible. */
   isHidden?: (span: TextSpan) => boolean;
+  /** Whether layout separates the words at `offset`, although `text` has no white space there. */
+  hasLayoutGap?: (offset: number) => boolean;
 }
 
 export function* indexText(text: string): Task<TextIndex> {

@@ -1,22 +1,21 @@
 import { findLowerBound, type TextSpan } from './textIndex';
 import type { DomIndex } from './domIndex';
-import { isNodeVisible, listEnclosingElements } from './nodeVisibility';
+import { findBlock, isNodeVisible, listEnclosingElements } from './nodeVisibility';
 
 /** How far a run is followed on each side of an offset. */
 const MAX_REACH = 1000;
 
-function findBlock(node: Text): Element | undefined {
-  return listEnclosingElements(node).find(
-    (element) => !/^(inline|contents|ruby)$/.test(getComputedStyle(element).display),
-  );
+function isInline({ display }: CSSStyleDeclaration): boolean {
+  return /^(inline|contents|ruby)$/.test(display);
 }
 
-/** Returns the span around `offset` that has no block boundary, line break or hidden text. */
+/** Returns the span around `offset` that has no block boundary, `br` element or hidden text. */
 function findRunSpan(index: DomIndex, offset: number): TextSpan {
   const { nodes, nodeStarts, nodeEnds } = index;
   const nodeIndex = findLowerBound(nodeEnds, offset + 1);
-  const block = findBlock(nodes[nodeIndex]);
-  const isInRun = (node: Text): boolean => isNodeVisible(node) && findBlock(node) === block;
+  const block = findBlock(nodes[nodeIndex], isInline);
+  const isInRun = (node: Text): boolean =>
+    isNodeVisible(node) && findBlock(node, isInline) === block;
   const minStart = offset - MAX_REACH;
   const maxEnd = offset + MAX_REACH;
 

@@ -1,5 +1,7 @@
 /** Lets the mutations of one render arrive before any work is done. */
 const MIN_DELAY_MS = 100;
+/** A run looks very long if the app was suspended during it. */
+const MAX_DELAY_MS = 10_000;
 /** Idle time per unit of work, which keeps the work under a tenth of the page's time. */
 const IDLE_RATIO = 10;
 
@@ -16,7 +18,7 @@ export function throttleByCost(work: () => Promise<void>): () => void {
       await work();
     } finally {
       const endTime = performance.now();
-      earliestStart = endTime + IDLE_RATIO * (endTime - startTime);
+      earliestStart = endTime + Math.min(IDLE_RATIO * (endTime - startTime), MAX_DELAY_MS);
       isBusy = false;
       if (isRequested) scheduleWork();
     }

@@ -1,3 +1,4 @@
+import { selectMarkedText } from '../selection/selectText';
 import { expect, test } from '../support';
 import {
   AFTER,
@@ -31,6 +32,21 @@ test('an anchor follows the rendered order of a shadow root and its slot', async
   );
 
   expect(anchor).toMatchObject({ prefix: ' One two ', exact: 'three' });
+});
+
+test('a selection in a shadow root that was attached after indexing is anchored', async ({
+  webView,
+}) => {
+  await webView.openHtml(`<p>${QUOTE}</p><div></div>`);
+  await highlightPassage(webView, createPassage(QUOTE));
+  await webView.evaluate(() =>
+    document.querySelector('div')!.attachShadow({ mode: 'open' }).append('a ⟦late⟧ note'),
+  );
+  await selectMarkedText(webView);
+
+  expect(await webView.sendRequest('getSelection', null)).toMatchObject({
+    anchor: { exact: 'late' },
+  });
 });
 
 test('a selection whose ends are elements is anchored', async ({ webView }) => {

@@ -64,7 +64,7 @@ test('matches across inline elements but not across blocks, cells or line breaks
   webView,
 }) => {
   await webView.openHtml(
-    '<p>now</p><p>here</p><table><td>now<td>here</table>now<br>here <p id="inline"><b>now</b>here</p>',
+    '<p>now</p><p>here</p><table><td>now<td>here</table>now<br>here<p style="display:flex"><b>now</b><b>here</b><p id="inline"><b>now</b>here</p>',
   );
 
   await webView.sendRequest('findText', { query: 'nowhere' });

@@ -84,6 +84,17 @@ for (const [change, initialHtml, laterHtml] of [
   });
 }
 
+test('highlights text in a custom element that is defined late', async ({ webView }) => {
+  await webView.openHtml('<article-body></article-body>');
+  await highlightQuotes(webView, QUOTE);
+
+  await webView.injectScript(`customElements.define('article-body', class extends HTMLElement {
+    connectedCallback() { this.attachShadow({ mode: 'open' }).append('${QUOTE}'); }
+  })`);
+
+  await expect.poll(() => listMarkedTexts(webView, 'insight')).toEqual([QUOTE]);
+});
+
 test('highlights late text on a page that never stops changing', async ({ webView }) => {
   await webView.openHtml(
     '<p id="clock"></p><script>setInterval(() => (clock.textContent = performance.now()))</script>',
