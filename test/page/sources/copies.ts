@@ -1,21 +1,11 @@
 import { createViewerDocument } from '../../../src/lib/savedCopies/viewerDocument';
 import type { TextAnchor } from '../../../src/protocol/anchor';
-import type { CopyAppearance } from '../../../src/protocol/copyViewer';
+import { APPEARANCE } from '../../fixtures/sources';
 import { BRIDGE_RECORDER_SCRIPT, type Site, type TestWebView } from '../support';
 
 export const STRICT_HEADERS = {
   'content-security-policy':
     "default-src 'none'; require-trusted-types-for 'script'; trusted-types 'none'",
-};
-
-export const APPEARANCE: CopyAppearance = {
-  fontSize: '19px',
-  colorScheme: 'light',
-  page: '#fff',
-  ink: '#000',
-  supporting: '#666',
-  fill: '#eee',
-  border: '#ccc',
 };
 
 export function createParagraphs(count: number) {

@@ -1,6 +1,7 @@
 import { createAppearanceScript } from '../../../src/protocol/copyViewer';
+import { APPEARANCE } from '../../fixtures/sources';
 import { expect, test } from '../support';
-import { APPEARANCE, createParagraphs, openCopy } from './copies';
+import { createParagraphs, openCopy } from './copies';
 
 test('active content in a stored file neither runs nor loads', async ({ webView, site }) => {
   await openCopy(
