@@ -1,6 +1,6 @@
 import { createArticlePdf, createNumberedPdf } from '../fixtures/pdfFiles';
 import { createPdfListener } from '../fixtures/pdfResponses';
-import { expect, test, type AppDriver } from './support';
+import { expect, TABLET_VIEWPORT, test, type AppDriver } from './support';
 
 const FIRST_PAGE_COUNTER = 'p. 212 · 1 / 3';
 const SECOND_PAGE_COUNTER = 'p. 213 · 2 / 3';
@@ -48,6 +48,32 @@ test.describe('an article on the web', () => {
     await expect(app.getText(SECOND_PAGE_COUNTER)).toBeVisible();
   });
 
+  test('saving a quote clears the selection', async ({ app }) => {
+    await app.captureQuote('every plant');
+
+    await expect(app.getButton('Capture Quote')).toBeDisabled();
+  });
+
+  test('a zoomed page is drawn at the resolution of the screen', async ({ app }) => {
+    const viewer = await app.view.getPage();
+    const session = await viewer.context().newCDPSession(viewer);
+    await session.send('Emulation.setPageScaleFactor', { pageScaleFactor: 4 });
+
+    const canvas = viewer.locator('[data-page-number="1"] canvas').last();
+    const getResolution = () =>
+      canvas.evaluate((element: HTMLCanvasElement) => element.width / element.clientWidth);
+    await expect.poll(getResolution).toBeCloseTo(4, 1);
+  });
+
+  test('a wider window keeps the page', async ({ app }) => {
+    await goToPage(app, '213');
+    await expect(app.getText(SECOND_PAGE_COUNTER)).toBeVisible();
+    await app.page.setViewportSize(TABLET_VIEWPORT);
+    await expect(app.page.getByRole('region', { name: 'Side pane' })).toBeVisible();
+
+    await expect((await app.view.getPage()).getByText('Emissions fell')).toBeInViewport();
+  });
+
   test('a page that does not exist gets an error', async ({ app }) => {
     await goToPage(app, '300');
 
@@ -71,6 +97,7 @@ test.describe('an article on the web', () => {
   });
 
   test('a link obeys the scheme rule', async ({ app }) => {
+    await expect((await app.view.getPage()).getByRole('link')).toHaveCount(2);
     await app.view.clickText('Write to the authors');
 
     await expect(app.getText("This link type isn't supported.")).toBeVisible();

@@ -1,64 +1,45 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
+import { useRef, useState, type ReactElement } from 'react';
 
-import { useServices } from '../../hooks/appContext';
-import { usePdfViewer } from '../../hooks/pdf/usePdfViewer';
-import type { WebViewEvent } from '../../lib/navigation/events';
-import type { DocumentStore } from '../../lib/store/document';
-import type { PdfSource, PdfViewEvent } from '../../lib/store/pdfViewer';
+import type { PdfViewEvent } from '../../lib/store/pdfViewer';
 import { PDF_ERROR_MESSAGES } from '../../workflows/pdf/messages';
-import { NoticeStrip } from '../ui/NoticeStrip';
-import { PageControls } from './PageControls';
-import { PasswordForm } from './PasswordForm';
+import { getRequestedPageNumber, removeRequestedPage } from '../../workflows/pdf/pdfSource';
+import { PdfViewer, type PdfViewProps } from './PdfViewer';
 
-export interface PdfViewProps {
-  workspaceId: string;
-  /** Read on mount, except that a change of the requested page scrolls to it. */
-  source: PdfSource;
-  documentStore: DocumentStore;
-  onEvent(event: PdfViewEvent): void;
-}
+const MAX_RESTART_COUNT = 3;
 
-/** Shows a PDF and opens it in `documentStore`. Fills its parent. */
-export function PdfView({ onEvent, ...viewerOptions }: PdfViewProps): ReactElement {
-  const { WebView } = useServices();
-  const store = usePdfViewer(viewerOptions, onEvent);
-  const webViewSource = useStore(store, (state) => state.webViewSource);
-  const passwordRequest = useStore(store, (state) => state.passwordRequest);
-  const isInterrupted = useStore(store, (state) => state.isInterrupted);
-  const { attachWebView, receiveMessage, sendCommand } = store.getState();
+/**
+ * Shows a PDF and opens it in `documentStore`. Fills its parent. When the system ends the web view's
+ * process, as it does in the background, the PDF reopens at its reading position.
+ */
+export function PdfView({ source, onEvent, ...viewerProps }: PdfViewProps): ReactElement {
+  const hasLoaded = useRef(false);
+  const requestedPageNumber = getRequestedPageNumber(source);
+  const [restart, setRestart] = useState<{ count: number; stalePageNumber?: number }>({ count: 0 });
 
-  function handleWebViewEvent({ kind }: WebViewEvent): void {
-    if (kind === 'rendererGone') onEvent({ kind: 'error', reason: PDF_ERROR_MESSAGES[kind] });
+  function handleEvent(event: PdfViewEvent): void {
+    // To the host, a restart is not another load.
+    if (hasLoaded.current && (event.kind === 'progress' || event.kind === 'loaded')) return;
+    if (event.kind === 'loaded') hasLoaded.current = true;
+    onEvent(event);
+  }
+
+  function handleRendererGone(): void {
+    if (hasLoaded.current && restart.count < MAX_RESTART_COUNT) {
+      setRestart({ count: restart.count + 1, stalePageNumber: requestedPageNumber });
+    } else {
+      onEvent({ kind: 'error', reason: PDF_ERROR_MESSAGES.rendererGone });
+    }
   }
 
   return (
-    <View style={styles.fill}>
-      <View collapsable={false} style={styles.fill} aria-hidden={passwordRequest !== null}>
-        {webViewSource && (
-          <WebView
-            ref={attachWebView}
-            initialSource={webViewSource}
-            accessibilityLabel="Web page"
-            onNavigationRequest={() => false}
-            onEvent={handleWebViewEvent}
-            onMessage={receiveMessage}
-          />
-        )}
-      </View>
-      {isInterrupted && (
-        <NoticeStrip icon="alert-circle" message="Some pages of this PDF haven't loaded." />
-      )}
-      <PageControls store={store} />
-      {passwordRequest && (
-        <PasswordForm
-          request={passwordRequest}
-          onSubmit={(password) => sendCommand({ kind: 'password', password })}
-        />
-      )}
-    </View>
+    <PdfViewer
+      key={restart.count}
+      {...viewerProps}
+      source={
+        requestedPageNumber === restart.stalePageNumber ? removeRequestedPage(source) : source
+      }
+      onEvent={handleEvent}
+      onRendererGone={handleRendererGone}
+    />
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -35,14 +35,9 @@ class FileTransport extends PDFDataRangeTransport {
   }
 }
 
-/** Call early, so that the worker's script is compiled while the file is requested. */
-export function startWorker(script: string): void {
-  const scriptUrl = URL.createObjectURL(new Blob([script], { type: 'text/javascript' }));
-  GlobalWorkerOptions.workerPort = new Worker(scriptUrl);
-}
-
 /** Stays pending while a locked file waits for its password. Rejects when the file is damaged. */
-export function loadDocument(file: NamedPdfFile): Promise<PDFDocumentProxy> {
+export function loadDocument(file: NamedPdfFile, worker: Worker): Promise<PDFDocumentProxy> {
+  GlobalWorkerOptions.workerPort = worker;
   const task = getDocument({
     range: new FileTransport(file),
     rangeChunkSize: BLOCK_BYTES,

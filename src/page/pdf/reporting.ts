@@ -19,7 +19,7 @@ export function createTransferReporter(): TransferObserver {
 }
 
 /** Posts the reading position and the current page, now and whenever they change. */
-export function reportPositions(pageList: PageList): void {
+export function reportPositions(pageList: PageList, labels: string[]): void {
   let reportedJson = '';
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -29,7 +29,7 @@ export function reportPositions(pageList: PageList): void {
     const message: PdfMessage = {
       kind: 'pdfPosition',
       position: pageList.scroller.position,
-      currentPage: pageList.getPage(pageNumber),
+      currentPage: { number: pageNumber, label: labels[pageNumber - 1] },
       isUnselectable: pageList.isUnselectable(pageNumber),
     };
     const json = JSON.stringify(message);

@@ -36,6 +36,7 @@ export function createSelectionReader(
   textStore: TextStore,
   pageList: PageList,
   textDocument: PdfTextDocument,
+  labels: string[],
 ): SelectionReader {
   function getSelectedRange(): TextRange | null {
     const selection = window.getSelection();
@@ -103,7 +104,7 @@ export function createSelectionReader(
         isTruncated,
         anchor: await textDocument.describeRange(quotedRange),
         textFragment: null,
-        pdfPage: pageList.getPage(quotedRange.start.pageNumber),
+        pdfPage: { number: range.start.pageNumber, label: labels[range.start.pageNumber - 1] },
       };
     },
   };

@@ -1,5 +1,4 @@
 import { fromByteArray } from 'base64-js';
-import type { PDFDocumentProxy } from 'pdfjs-dist';
 
 import type { CitationMetadata } from '../../protocol/citationMetadata';
 import { createPassageHandlers } from '../highlights/passageHandlers';
@@ -7,24 +6,31 @@ import { postMessage, startPageRuntime } from '../runtime';
 import type { PdfFile } from './file/pdfFile';
 import { PdfTextDocument } from './pdfTextDocument';
 import { createSelectionReader } from './selectionReader';
-import { TextStore } from './text/textStore';
+import type { TextStore } from './text/textStore';
 import type { PageList } from './view/pageList';
 
 interface PdfRuntimeOptions {
   file: PdfFile;
-  pdf: PDFDocumentProxy;
+  textStore: TextStore;
   pageList: PageList;
+  labels: string[];
   metadata: CitationMetadata;
 }
 
 /** Answers the page protocol for an open PDF, and posts `ready`. */
-export function startPdfRuntime({ file, pdf, pageList, metadata }: PdfRuntimeOptions): void {
-  const textStore = new TextStore(pdf);
+export function startPdfRuntime({
+  file,
+  textStore,
+  pageList,
+  labels,
+  metadata,
+}: PdfRuntimeOptions): void {
   const textDocument = new PdfTextDocument(textStore, pageList);
   const { readSelectedText, getSelection } = createSelectionReader(
     textStore,
     pageList,
     textDocument,
+    labels,
   );
 
   document.addEventListener('copy', (event) => {

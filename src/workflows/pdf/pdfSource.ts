@@ -39,6 +39,12 @@ export function getRequestedPageNumber(source: PdfSource): number | undefined {
   return source.kind === 'url' ? parsePageFragment(source.url) : source.pageNumber;
 }
 
+export function removeRequestedPage(source: PdfSource): PdfSource {
+  return source.kind === 'url'
+    ? { kind: 'url', url: getSourceUrl(source) }
+    : { kind: 'savedCopy', copy: source.copy };
+}
+
 async function readResource(
   archiveFile: FileReader | null,
   resource: PdfResource,

@@ -47,6 +47,19 @@ test('stays on its page when the page above turns out to have another shape', as
   expect((await webView.getRectangle('[data-page-number="3"]')).top).toBeCloseTo(60, 0);
 });
 
+for (const [description, footers, labels] of [
+  ['its printed numbers', ['', '47699', '47700'], ['47698', '47699', '47700']],
+  ['positions when the printed numbers do not run on', ['7', '8', '2020'], ['1', '2', '3']],
+] as const) {
+  test(`labels a document that declares no labels with ${description}`, async ({ viewer }) => {
+    const file = await createPdf((pdf) => {
+      for (const footer of footers) printLines(pdf.addPage(), [footer], 300, 740);
+    });
+    await viewer.openPdf(file);
+    await viewer.waitForMessage('pdfLabels', { labels });
+  });
+}
+
 test('lists the outline with its page labels', async ({ viewer }) => {
   await viewer.openPdf(await createArticlePdf());
   await viewer.waitForMessage('pdfOutline', {

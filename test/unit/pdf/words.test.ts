@@ -60,6 +60,10 @@ describe('the runs of a line', () => {
     expect(quotePages([[createItem('the oﬃce ﬂoor')]])).toBe('the office floor');
   });
 
+  it('restores ideographs that a font maps to radicals', () => {
+    expect(quotePages([[createItem('\u2ed1\u2f54')]])).toBe('長水');
+  });
+
   it('keeps other compatibility characters', () => {
     expect(quotePages([[createItem('5 m² at ½ µg')]])).toBe('5 m² at ½ µg');
   });

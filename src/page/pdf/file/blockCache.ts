@@ -48,6 +48,13 @@ export class BlockCache {
     return this.segmentsByBlock[block] !== undefined;
   }
 
+  /** Returns the first block from `startBlock` on that has not arrived, or `blockCount`. */
+  findMissingBlock(startBlock: number): number {
+    let block = startBlock;
+    while (this.hasBlock(block)) block++;
+    return block;
+  }
+
   /** `bytes` must start at a block boundary, and end at one or at the end of the file. */
   storeBytes(start: number, bytes: Bytes): void {
     const end = start + bytes.length;

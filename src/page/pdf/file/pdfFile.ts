@@ -2,6 +2,8 @@ import type { PdfFailureReason } from '../../../protocol/pdfViewer';
 
 export type Bytes = Uint8Array<ArrayBuffer>;
 
+export type BodyReader = ReadableStreamDefaultReader<Bytes>;
+
 /** Random access to the open file, wherever it comes from. */
 export interface PdfFile {
   byteCount: number;

@@ -1,8 +1,8 @@
 import { BLOCK_BYTES, type BlockCache } from './blockCache';
 import type { Bytes, PdfFile, TransferObserver } from './pdfFile';
 
-/** Browsers open this many connections to an HTTP/1.1 host. */
-const MAX_REQUEST_COUNT = 6;
+/** More than an HTTP/1.1 host accepts at once, so that its connections are never idle. */
+const MAX_REQUEST_COUNT = 16;
 const MAX_REQUEST_BLOCKS = 256;
 /** A lone read is extended to this many blocks, because the next one usually follows it. */
 const READ_AHEAD_BLOCKS = 16;
@@ -44,17 +44,26 @@ export function createRangeFile(
     }
   }
 
-  function findEndBlock(firstBlock: number, minBlockCount: number): number {
-    let endBlock = firstBlock + 1;
-    for (let block = endBlock; block < firstBlock + MAX_REQUEST_BLOCKS; block++) {
-      if (!isMissing(block) || block > endBlock + MAX_MERGED_GAP_BLOCKS) break;
-      if (queuedBlocks.has(block) || block < firstBlock + minBlockCount) endBlock = block + 1;
+  /** Returns the furthest block, less than `maxDistance` from `origin`, that is worth merging with it. */
+  function findMergedEdge(
+    origin: number,
+    step: 1 | -1,
+    minDistance: number,
+    maxDistance: number,
+  ): number {
+    let edgeDistance = 0;
+    for (let distance = 1; distance < maxDistance; distance++) {
+      const block = origin + step * distance;
+      if (!isMissing(block) || distance > edgeDistance + 1 + MAX_MERGED_GAP_BLOCKS) break;
+      if (queuedBlocks.has(block) || distance < minDistance) edgeDistance = distance;
     }
-    return endBlock;
+    return origin + step * edgeDistance;
   }
 
-  async function requestBlocks(firstBlock: number, minBlockCount: number): Promise<void> {
-    const endBlock = findEndBlock(firstBlock, minBlockCount);
+  async function requestBlocks(origin: number, minBlockCount: number): Promise<void> {
+    const endBlock = findMergedEdge(origin, 1, minBlockCount, MAX_REQUEST_BLOCKS) + 1;
+    // pdf.js asks for the pages of a flat page tree from the last to the first.
+    const firstBlock = findMergedEdge(origin, -1, 0, MAX_REQUEST_BLOCKS - (endBlock - origin));
     for (let block = firstBlock; block < endBlock; block++) {
       queuedBlocks.delete(block);
       requestedBlocks.add(block);
@@ -74,7 +83,7 @@ export function createRangeFile(
       void requestBlocks(block, requestCount === 0 ? READ_AHEAD_BLOCKS : 1);
     }
     if (requestCount > 0) return;
-    while (cache.hasBlock(downloadBlock)) downloadBlock++;
+    downloadBlock = cache.findMissingBlock(downloadBlock);
     if (isMissing(downloadBlock)) void requestBlocks(downloadBlock, MAX_REQUEST_BLOCKS);
   }
 

@@ -7,12 +7,23 @@ const BASELINE_TOLERANCE_POINTS = 4;
 /** The fraction of the page's height, at the top and the bottom, that body text stays out of. */
 const OUTER_MARGIN = 0.08;
 
+const MIN_HEADING_SIZE_RATIO = 1.4;
+
 const PAGE_NUMBER_PATTERN =
   /^[-–—[(\s]*(?:page\s)?(?:\d{1,6}|[ivxl]{1,7})(?:\s?(?:of|\/)\s?\d+)?[-–—\])\s]*$/i;
 
-/** Returns the numbers that start and end `text`; NaN where there is none. */
+/** Returns the numbers that start and end `text`. */
 function getOuterNumbers(text: string): number[] {
-  return [/^\d{1,6}(?=\s)/, /\s\d{1,6}$/].map((pattern) => Number(pattern.exec(text)?.[0]));
+  return (text.match(/^\d{1,6}(?!\S)|\s\d{1,6}$/g) ?? []).map(Number);
+}
+
+/** Lists the numbers that stand where a page number would. */
+export function listEdgeNumbers({ lines, bodyFontSize }: PageText): number[] {
+  return lines
+    .filter(
+      ({ isAtEdge, fontSize }) => isAtEdge && fontSize < MIN_HEADING_SIZE_RATIO * bodyFontSize,
+    )
+    .flatMap(({ text }) => getOuterNumbers(text));
 }
 
 function isRepeatedOn(otherPage: PageText, page: PageText, line: PrintedLine): boolean {

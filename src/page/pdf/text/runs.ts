@@ -24,6 +24,10 @@ const MAX_SKEW_DEGREES = 3;
 /** Ligatures, Arabic presentation forms, and the radicals that some fonts map ideographs to. */
 const PRESENTATION_FORM_PATTERN = /[\ufb00-\ufdff\ufe70-\ufefc\u2f00-\u2fd5]+/g;
 
+/** Radicals without a normal form. Each shares its glyph with the ideograph at the same index. */
+const RADICALS = '⺟⺠⻁⻄⻅⻆⻉⻋⻑⻓⻔⻘⻙⻚⻛⻜⻝⻢⻣⻤⻥⻦⻧⻨⻩⻫⻬⻭⻮⻯⻰⻲⻳';
+const RADICAL_IDEOGRAPHS = '母民虎西见角贝车長长门青韦页风飞食马骨鬼鱼鸟卤麦黄斉齐歯齿竜龙亀龟';
+
 const COMBINING_ACCENTS: Record<string, string> = {
   '`': '\u0300',
   '´': '\u0301',
@@ -42,6 +46,10 @@ const COMBINING_ACCENTS: Record<string, string> = {
 function normalizeGlyphs(text: string): string {
   return text
     .replace(PRESENTATION_FORM_PATTERN, (forms) => forms.normalize('NFKC'))
+    .replace(
+      /[\u2e9f-\u2ef3]/g,
+      (radical) => RADICAL_IDEOGRAPHS[RADICALS.indexOf(radical)] ?? radical,
+    )
     .replace(/\s+/g, ' ')
     .replace(/[\p{Cc}\u00ad]/gu, '');
 }

@@ -10,7 +10,8 @@ const MAX_WORD_SPACING = 1;
 
 const PROBE_FONT_SIZE = 100;
 
-let measuringContext: CanvasRenderingContext2D | undefined;
+export type TextMeasurer = (text: string, font: { fontSize: number; fontFamily: string }) => number;
+
 let textZoom: number | undefined;
 
 /** Android multiplies every font size by the system's text scale, but no other length. */
@@ -32,16 +33,23 @@ function formatFontSize(points: number): string {
   return formatLength(points / textZoom);
 }
 
-function measureWidth(text: string, fontSize: number, fontFamily: string): number {
-  measuringContext ??= document.createElement('canvas').getContext('2d')!;
-  measuringContext.font = `${formatLength(fontSize)} ${fontFamily}`;
-  return measuringContext.measureText(text).width / LAYER_SCALE;
+/** Use one for each page: Chromium keeps every measured string for as long as its canvas lives. */
+export function createTextMeasurer(): TextMeasurer {
+  const context = document.createElement('canvas').getContext('2d')!;
+  return (text, { fontSize, fontFamily }) => {
+    context.font = `${formatLength(fontSize)} ${fontFamily}`;
+    return context.measureText(text).width / LAYER_SCALE;
+  };
 }
 
 /** Returns a span that is `width` points wide. A transform would hide its width from hit testing. */
-function createSpan(text: string, width: number, part: LinePart): HTMLSpanElement {
+function createSpan(
+  text: string,
+  naturalWidth: number,
+  width: number,
+  part: LinePart,
+): HTMLSpanElement {
   const { fontSize, fontFamily } = part;
-  const naturalWidth = measureWidth(text, fontSize, fontFamily);
   const span = document.createElement('span');
   span.textContent = text;
   span.style.fontFamily = fontFamily;
@@ -63,12 +71,15 @@ function createSpan(text: string, width: number, part: LinePart): HTMLSpanElemen
   return span;
 }
 
-function createSpans({ parts, isRightToLeft, left, right }: Line): HTMLSpanElement[] {
+function createSpans(
+  { parts, isRightToLeft, left, right }: Line,
+  measureText: TextMeasurer,
+): HTMLSpanElement[] {
   const spans: HTMLSpanElement[] = [];
   let filledWidth = 0;
   function appendSpan(text: string, endDistance: number, part: LinePart): void {
     const width = Math.max(0, endDistance - filledWidth);
-    spans.push(createSpan(text, width, part));
+    spans.push(createSpan(text, measureText(text, part), width, part));
     filledWidth += width;
   }
   for (const part of parts) {
@@ -80,7 +91,11 @@ function createSpans({ parts, isRightToLeft, left, right }: Line): HTMLSpanEleme
 }
 
 /** Returns a block that covers `hitArea`, with one span for each part of `line` and each space. */
-export function createLineElement(line: Line, hitArea: Box): HTMLElement {
+export function createLineElement(
+  line: Line,
+  hitArea: Box,
+  measureText: TextMeasurer,
+): HTMLElement {
   const box = getLineBox(line);
   const padding = [
     box.top - hitArea.top,
@@ -103,6 +118,6 @@ export function createLineElement(line: Line, hitArea: Box): HTMLElement {
     element.style.transformOrigin = [-hitArea.left, -hitArea.top].map(formatLength).join(' ');
     element.style.transform = `rotate(${line.angle}deg)`;
   }
-  element.append(...createSpans(line));
+  element.append(...createSpans(line, measureText));
   return element;
 }

@@ -1,7 +1,5 @@
 import type { PDFDocumentProxy } from 'pdfjs-dist';
 
-import { coalesceCalls } from '../../../lib/coalesceCalls';
-import type { PdfPage } from '../../../protocol/anchor';
 import { forwardLinkTaps, type LinkTarget } from './links';
 import { PageGeometry } from './pageGeometry';
 import { PageView } from './pageView';
@@ -13,7 +11,6 @@ const DETAIL_DEBOUNCE_MS = 120;
 
 export interface PageListOptions {
   pdf: PDFDocumentProxy;
-  labels: string[];
   assumedAspectRatio: number;
   onLinkActivate(target: LinkTarget): void;
 }
@@ -32,7 +29,7 @@ export class PageList extends EventTarget {
   private drawingView: PageView | null = null;
   private isDetailStale = false;
   private detailTimer: ReturnType<typeof setTimeout> | undefined;
-  private readonly scheduleDrawing = coalesceCalls(() => this.drawNextPage());
+  private isDrawing = false;
 
   constructor(private readonly options: PageListOptions) {
     super();
@@ -43,10 +40,6 @@ export class PageList extends EventTarget {
       target.addEventListener('scroll', () => this.update());
       target.addEventListener('resize', () => this.update());
     }
-  }
-
-  getPage(number: number): PdfPage {
-    return { number, label: this.options.labels[number - 1] };
   }
 
   isUnselectable(pageNumber: number): boolean {
@@ -94,8 +87,8 @@ export class PageList extends EventTarget {
     for (const pageNumber of this.nearbyPageNumbers) {
       if (!this.views.has(pageNumber)) this.mountPage(pageNumber);
     }
-    this.scheduleDrawing();
     this.scheduleDetail();
+    void this.drawPendingPages();
     this.dispatchEvent(new Event('viewchange'));
   }
 
@@ -110,7 +103,7 @@ export class PageList extends EventTarget {
   private mountPage(pageNumber: number): void {
     const view = new PageView({
       ...this.options,
-      page: this.getPage(pageNumber),
+      pageNumber,
       onMeasure: (aspectRatio) => this.resizePage(pageNumber, aspectRatio),
     });
     // A selection runs in DOM order.
@@ -148,30 +141,35 @@ export class PageList extends EventTarget {
     this.isDetailStale = false;
     this.detailTimer = setTimeout(() => {
       this.isDetailStale = true;
-      this.scheduleDrawing();
+      void this.drawPendingPages();
     }, DETAIL_DEBOUNCE_MS);
   }
 
   /** Pages are drawn one at a time, so that a fast scroll queues no work for pages that it passed. */
-  private async drawNextPage(): Promise<void> {
-    const { width } = this.geometry;
-    const view = this.nearbyPageNumbers
-      .map((pageNumber) => this.views.get(pageNumber))
-      .find((candidate) => candidate?.needsDrawing(width));
-    if (view) {
-      this.drawingView = view;
-      await view.draw(width);
-      this.drawingView = null;
-      this.dispatchEvent(new Event('textchange'));
-      this.dispatchEvent(new Event('viewchange'));
-      this.scheduleDrawing();
-    } else if (this.isDetailStale) {
-      this.isDetailStale = false;
-      await this.drawDetails();
+  private async drawPendingPages(): Promise<void> {
+    if (this.isDrawing) return;
+    this.isDrawing = true;
+    for (;;) {
+      const view = this.nearbyPageNumbers
+        .map((pageNumber) => this.views.get(pageNumber))
+        .find((candidate) => candidate?.needsDrawing(this.geometry.width));
+      if (view) await this.drawPage(view);
+      else if (this.isDetailStale) await this.drawDetails();
+      else break;
     }
+    this.isDrawing = false;
+  }
+
+  private async drawPage(view: PageView): Promise<void> {
+    this.drawingView = view;
+    await view.draw(this.geometry.width);
+    this.drawingView = null;
+    this.dispatchEvent(new Event('textchange'));
+    this.dispatchEvent(new Event('viewchange'));
   }
 
   private async drawDetails(): Promise<void> {
+    this.isDetailStale = false;
     const pixelWidth = this.geometry.width * devicePixelRatio * visualViewport!.scale;
     for (const pageNumber of this.nearbyPageNumbers) {
       const region = this.scroller.getDetailRegion(pageNumber);

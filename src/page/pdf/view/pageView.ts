@@ -1,6 +1,5 @@
 import type { PDFDocumentProxy, PDFPageProxy } from 'pdfjs-dist';
 
-import type { PdfPage } from '../../../protocol/anchor';
 import { loadPageLayout } from '../text/textStore';
 import { LAYER_SCALE } from './lineElement';
 import { createLinkElements, type LinkTarget } from './links';
@@ -16,7 +15,7 @@ const COORDINATES_PER_IMAGE = 6;
 
 export interface PageViewOptions {
   pdf: PDFDocumentProxy;
-  page: PdfPage;
+  pageNumber: number;
   onMeasure(aspectRatio: number): void;
   onLinkActivate(target: LinkTarget): void;
 }
@@ -46,8 +45,8 @@ export class PageView {
 
   constructor(private readonly options: PageViewOptions) {
     this.element.className = 'page';
-    this.element.ariaLabel = `Page ${options.page.label}`;
-    this.element.dataset.pageNumber = String(options.page.number);
+    this.element.ariaLabel = `Page ${options.pageNumber}`;
+    this.element.dataset.pageNumber = String(options.pageNumber);
   }
 
   needsDrawing(width: number): boolean {
@@ -103,15 +102,15 @@ export class PageView {
   }
 
   private async drawContent(width: number, signal: AbortSignal): Promise<void> {
-    const page = await this.options.pdf.getPage(this.options.page.number);
+    const page = await this.options.pdf.getPage(this.options.pageNumber);
     const pageSize = page.getViewport({ scale: 1 });
     this.pageProxy = page;
     this.options.onMeasure(pageSize.height / pageSize.width);
     if (signal.aborted) return;
 
-    const [layout] = await Promise.all([
-      this.textLayer ? null : loadPageLayout(page),
+    const [, layout] = await Promise.all([
       this.drawBaseCanvas(page, width),
+      this.textLayer ? null : loadPageLayout(page),
     ]);
     if (!layout || signal.aborted) return;
 

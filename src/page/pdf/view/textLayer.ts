@@ -3,7 +3,7 @@
 import { getLineBox } from '../text/blocks';
 import type { PageLayout, PageText } from '../text/pageLayout';
 import { createHitAreas } from './hitAreas';
-import { createLineElement } from './lineElement';
+import { createLineElement, createTextMeasurer } from './lineElement';
 
 interface TextNodeEntry {
   node: Text;
@@ -27,8 +27,13 @@ export class TextLayer {
       bottom: height,
     });
     const lines = layout.blocks.flatMap((block) => block.lines);
+    const measureText = createTextMeasurer();
     lines.forEach((line, index) => {
-      const lineElement = createLineElement(line, hitAreas.get(line) ?? getLineBox(line));
+      const lineElement = createLineElement(
+        line,
+        hitAreas.get(line) ?? getLineBox(line),
+        measureText,
+      );
       let { start } = this.pageText.lines[index];
       for (const span of lineElement.children) {
         const node = span.firstChild as Text;
