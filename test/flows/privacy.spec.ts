@@ -49,7 +49,7 @@ async function deleteAllData(app: AppDriver) {
   await app.getButton('Settings').click();
   await app.getButton('Delete all data').click();
   await app.getButton('Delete all').click();
-  await app.page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await app.getText('No workspaces yet').waitFor();
 }
 
 test('a whole visit requests nothing but the pages that were loaded', async ({
@@ -69,10 +69,10 @@ test('a whole visit requests nothing but the pages that were loaded', async ({
   await app.openAddress('levy');
   await app.openAddress(notesUrl);
   await app.captureQuote(IMAGE_QUOTE);
-  await app.openAddress(article.url);
-  await app.captureQuote(ARTICLE_QUOTES[0], { annotation: 'Check the baseline year' });
   await app.openAddress(pdf.url);
   await app.captureQuote(ARTICLE_QUOTES[1]);
+  await app.openAddress(article.url);
+  await app.captureQuote(ARTICLE_QUOTES[0], { annotation: 'Check the baseline year' });
   await reviewAndExport(app);
   // Fires the timers of any library that polls.
   await context.clock.fastForward('01:00:00');

@@ -28,7 +28,7 @@ export async function openView(
     page.setViewportSize(size),
     page.emulateMedia({ colorScheme }),
   ]);
-  const screencast = await startScreencast(session, (frame) =>
+  const screencast = await startScreencast(context, (frame) =>
     sendUpdate({ kind: 'frame', frame }),
   );
   reportLoadEvents(context);

@@ -41,7 +41,10 @@ test('stops a load that has no response yet, without an error', async ({ client,
   view.sendCommand({ kind: 'stopLoading' });
 
   await expect.poll(() => isAborted).toBe(true);
-  expect(view.listEvents()).toEqual([{ kind: 'loadStart', url }]);
+  await expect.poll(view.listEvents).toEqual([
+    { kind: 'loadStart', url },
+    { kind: 'progress', progress: 1 },
+  ]);
 });
 
 for (const [name, headers] of Object.entries({
