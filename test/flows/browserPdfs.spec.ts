@@ -55,6 +55,26 @@ test('a PDF that redirects to an attachment on another origin opens there', asyn
   await expectOpenPdf(app, fileUrl);
 });
 
+test('a PDF with no hint in its address is loaded as a page only the first time', async ({
+  app,
+  site,
+}) => {
+  const file = await createTextPdf([[PDF_TEXT]]);
+  let pageLoadCount = 0;
+  const url = site.addRoute('/doc/7', (request, response) => {
+    if (request.headers['sec-fetch-mode'] === 'navigate') pageLoadCount++;
+    response.writeHead(200, PDF_HEADERS).end(file);
+  });
+  await app.submitAddress(url);
+  await expectOpenPdf(app, url);
+  await app.getButton('Workspaces').click();
+
+  await app.getText('Climate policy').click();
+
+  await expectOpenPdf(app, url);
+  expect(pageLoadCount).toBe(1);
+});
+
 test('a web page at an address that looks like a PDF opens as a page', async ({ app, site }) => {
   await app.submitAddress(site.serveFile('/report.pdf', '<p>Sign in to read this report.'));
 

@@ -90,6 +90,7 @@ test('navigation clears the selection', async () => {
 
   webView.followLink(OTHER_SITE_URL);
   webView.commitLoad();
+  await advanceTime(0);
 
   expect(getButton('Capture Quote')).toBeDisabled();
 });

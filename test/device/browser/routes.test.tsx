@@ -130,6 +130,7 @@ describe('history', () => {
 
       webView.startTraversal(-1);
       webView.completeLoad('A');
+      await advanceTime();
 
       expect(webView.getProps().allowsBackForwardNavigationGestures).toBe(true);
       expect(getAddressField()).toHaveDisplayValue(URL_A);

@@ -50,8 +50,9 @@ export function createPageDocument(
     },
 
     replayRecentMessages() {
-      for (const [data, senderUrl] of recentMessages.splice(0))
+      for (const [data, senderUrl] of recentMessages.splice(0)) {
         channel.receiveMessage(data, senderUrl);
+      }
     },
 
     syncWithPage(page) {
@@ -60,8 +61,9 @@ export function createPageDocument(
       shownPage = nextPage;
       if (previousPage && nextPage?.url && isSameRoute(previousPage, nextPage)) {
         const { url, title } = nextPage;
-        if (url !== previousPage.url || title !== previousPage.title)
+        if (url !== previousPage.url || title !== previousPage.title) {
           updateDocument({ url, title });
+        }
         return;
       }
       if (previousPage) {
