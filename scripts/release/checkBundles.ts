@@ -6,7 +6,9 @@ import { PROJECT_ROOT } from '../bundles/bundling';
 import { runExpo } from './runExpo';
 
 const PLATFORMS = ['ios', 'android'] as const;
-const EXPECTED_FONTS = ['Feather', 'JetBrainsMono_400Regular', 'SourceSerif4_400Regular'];
+const APP_FONTS = ['Feather', 'JetBrainsMono_400Regular', 'SourceSerif4_400Regular'];
+/** On Android, expo-router imports an icon font for its native tabs, which Ibid does not use. */
+const EXPECTED_FONTS = { ios: APP_FONTS, android: [...APP_FONTS, 'MaterialSymbols_400Regular'] };
 const TOOLING_PATH_PATTERN = /^\/(dev|test|bench|scripts)\//;
 
 interface PlatformFiles {
@@ -34,10 +36,10 @@ function checkModules(outputDirectory: string, { bundle }: PlatformFiles): void 
   assert.deepEqual(toolingPaths, [], `${bundle} contains ${toolingPaths.join(', ')}`);
 }
 
-function checkFonts(outputDirectory: string, fontPaths: string[]): void {
+function checkFonts(outputDirectory: string, fontPaths: string[], expectedNames: string[]): void {
   const assetsByHash = readJson<Record<string, { name: string }>>(outputDirectory, 'assetmap.json');
   const fontNames = fontPaths.map((fontPath) => assetsByHash[path.basename(fontPath)]?.name);
-  assert.deepEqual(fontNames.sort(), EXPECTED_FONTS);
+  assert.deepEqual(fontNames.sort(), expectedNames.toSorted());
 }
 
 /** Exports both phone bundles to `outputDirectory`, checks their contents and prints their sizes. */
@@ -60,6 +62,6 @@ export function checkBundles(outputDirectory: string): void {
     const fontSize = formatTotalSize(outputDirectory, fontPaths);
     console.log(`${platform}: bundle ${bundleSize}, fonts ${fontSize}`);
     checkModules(outputDirectory, files);
-    checkFonts(outputDirectory, fontPaths);
+    checkFonts(outputDirectory, fontPaths, EXPECTED_FONTS[platform]);
   }
 }
