@@ -1,4 +1,4 @@
-import type { Capture } from '../../lib/models/capture';
+import type { Capture, CaptureDraft } from '../../lib/models/capture';
 import type { SavedCopy } from '../../lib/models/savedCopy';
 import type { PageConnection } from '../../lib/pageChannel/connection';
 import type { TextAnchor } from '../../protocol/anchor';
@@ -10,7 +10,7 @@ const MAX_SEARCHED_COPY_COUNT = 5;
 
 async function findCopy(
   { repository, archive }: CopyServices,
-  { workspaceId, pageUrl }: Capture,
+  { workspaceId, pageUrl }: CaptureDraft,
   isMatch: (html: string) => boolean,
 ): Promise<SavedCopy | null> {
   const copies = await repository.listSavedCopies(workspaceId, pageUrl);
@@ -22,11 +22,31 @@ async function findCopy(
   return null;
 }
 
-async function extractHtml(connection: PageConnection, anchor: TextAnchor): Promise<string> {
+/** A quote from a form field has no anchor of its own. */
+function getAnchor({ anchor, quote }: CaptureDraft): TextAnchor {
+  return anchor ?? { exact: quote, prefix: '', suffix: '' };
+}
+
+function findCopyWithQuote(services: CopyServices, draft: CaptureDraft): Promise<SavedCopy | null> {
+  return findCopy(services, draft, (html) =>
+    containsPassage(extractCopyText(html), getAnchor(draft)),
+  );
+}
+
+async function extractHtml(connection: PageConnection, draft: CaptureDraft): Promise<string> {
   const { READER_SCRIPT } = await import('../../generated/readerScript');
   connection.evaluateScript(READER_SCRIPT);
-  const passages = [{ anchor, pageNumber: null }];
+  const passages = [{ anchor: getAnchor(draft), pageNumber: null }];
   return (await connection.sendRequest('extractCopy', { passages })).html;
+}
+
+/** Returns null when a saved copy already contains the quote. */
+export async function extractHtmlIfNeeded(
+  services: CopyServices,
+  connection: PageConnection,
+  draft: CaptureDraft,
+): Promise<string | null> {
+  return (await findCopyWithQuote(services, draft)) ? null : extractHtml(connection, draft);
 }
 
 /** Links `capture` to a copy that contains its quote, and makes a new copy when none does. */
@@ -34,14 +54,12 @@ export async function saveHtmlCopy(
   services: CopyServices,
   connection: PageConnection,
   capture: Capture,
+  prefetchedHtml?: string | null,
 ): Promise<void> {
-  const anchor = capture.anchor ?? { exact: capture.quote, prefix: '', suffix: '' };
-  const copyWithPassage = await findCopy(services, capture, (html) =>
-    containsPassage(extractCopyText(html), anchor),
-  );
-  if (copyWithPassage) return services.repository.linkSavedCopy(copyWithPassage.id, [capture.id]);
+  const copyWithQuote = await findCopyWithQuote(services, capture);
+  if (copyWithQuote) return services.repository.linkSavedCopy(copyWithQuote.id, [capture.id]);
 
-  const newHtml = await extractHtml(connection, anchor);
+  const newHtml = prefetchedHtml ?? (await extractHtml(connection, capture));
   const identicalCopy = await findCopy(services, capture, (html) => html === newHtml);
   if (identicalCopy) return services.repository.linkSavedCopy(identicalCopy.id, [capture.id]);
 

@@ -4,7 +4,7 @@ import type { CaptureDraft } from '../../../src/lib/models/capture';
 import type { OpenDocument } from '../../../src/lib/models/openDocument';
 import { MAX_PDF_BYTES, type DocumentFormat } from '../../../src/lib/models/savedCopy';
 import type { PageHandlers } from '../../../src/protocol/requests';
-import { collectEvidence } from '../../../src/workflows/sources/collectEvidence';
+import { collectEvidence, prefetchEvidence } from '../../../src/workflows/sources/collectEvidence';
 import { ARTICLE_METADATA } from '../../fixtures/sources';
 import { createWorkflowContext, PAGE_URL, type WorkflowContext } from './workflowContext';
 
@@ -123,6 +123,32 @@ describe('a web page', () => {
       },
     });
     await collectEvidence(context, page, await context.addCapture('Rates fell.'));
+    expect(context.archive.files.size).toBe(0);
+  });
+});
+
+describe('prefetched evidence', () => {
+  /** Prefetches from a page that then navigates away. */
+  async function prefetchAndLeave() {
+    const page = createPage('Rates fell.');
+    const capture = await context.addCapture('Rates fell.');
+    const sendRequest = jest.mocked(page.connection.sendRequest);
+    prefetchEvidence(context, page, capture);
+    while (sendRequest.mock.calls.length < 2) await new Promise(setImmediate);
+    sendRequest.mockRejectedValue(new Error('The connection is closed'));
+    return { page, capture };
+  }
+
+  test('is stored although the page has been left', async () => {
+    const { page, capture } = await prefetchAndLeave();
+    await collectEvidence(context, page, capture);
+    expect(await getMetadata()).toEqual(ARTICLE_METADATA);
+    expect(context.archive.files.size).toBe(1);
+  });
+
+  test('is not stored before Save', async () => {
+    await prefetchAndLeave();
+    expect((await getMetadata()).doi).toBe('');
     expect(context.archive.files.size).toBe(0);
   });
 });
