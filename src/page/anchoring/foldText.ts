@@ -6,11 +6,10 @@ export const MAX_EXPANSION = 3;
 const HYPHEN_CODE = 0x2d;
 
 // Entries of `foldedCodes` that are not code units. Control characters never survive folding.
-const UNKNOWN = 0;
 const REMOVED = 1;
 const EXPANDED = 2;
 
-/** Memoizes `foldCharacter` by code unit. */
+/** Memoizes `foldCharacter` by code unit. 0 means not computed yet. */
 const foldedCodes = new Uint16Array(0x10000);
 const expansions = new Map<number, string>();
 const chunkCodes = new Uint16Array(CHUNK_LENGTH * MAX_EXPANSION);

@@ -17,6 +17,7 @@ export const MAX_OCCURRENCE_COUNT = 1000;
 /** Enough to tell a full stop from a decimal point. */
 const EDGE_LENGTH = 2;
 const MAX_GRAM_COUNT = 10;
+const MIN_SCANNED_LENGTH = 20;
 
 export interface AnchorMatch extends TextSpan {
   /** Whether the text differs from the quote by more than typography and white space. */
@@ -73,17 +74,28 @@ function findVisibleIntactSpan(
     : (spans[anchor.occurrenceIndex ?? 0] ?? spans.at(-1));
 }
 
+/**
+ * Scans the text once. A short or repeated quote cannot be accepted without its context, so the
+ * context is then part of the search string, which also lets `indexOf` skip further.
+ */
+function findFirstSpan(folded: string, anchor: TextAnchor, pattern: Pattern): TextSpan | null {
+  const { whole, prefix, quote } = pattern;
+  const needsContext = quote.length < MIN_SCANNED_LENGTH || anchor.duplicateScore !== undefined;
+  const offset = folded.indexOf(needsContext ? whole : quote);
+  const start = needsContext ? offset + prefix.length : offset;
+  return offset < 0 ? null : { start, end: start + quote.length };
+}
+
 function* findSpan(index: TextIndex, anchor: TextAnchor, pattern: Pattern): Task<TextSpan | null> {
   const { folded } = index;
-  const { whole, prefix, quote } = pattern;
+  const { whole, prefix, quote, suffix } = pattern;
   if (!quote) return null;
-  const start = folded.indexOf(quote);
-  const firstSpan = start < 0 ? null : { start, end: start + quote.length };
+  const firstSpan = findFirstSpan(folded, anchor, pattern);
   if (firstSpan) {
-    const isFirstIntact =
-      whole !== quote && start >= prefix.length && folded.startsWith(whole, start - prefix.length);
-    if (isFirstIntact && !anchor.occurrenceIndex && !isSpanHidden(index, firstSpan))
-      return firstSpan;
+    const isIntact =
+      folded.endsWith(prefix, firstSpan.start) && folded.startsWith(suffix, firstSpan.end);
+    const isDecisive = isIntact && whole !== quote && !anchor.occurrenceIndex;
+    if (isDecisive && !isSpanHidden(index, firstSpan)) return firstSpan;
     const intactSpan = findVisibleIntactSpan(index, anchor, pattern);
     if (intactSpan) return intactSpan;
   }
