@@ -12,7 +12,9 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
+// Padding stands in for `gap`, and the width is just under half, so that two cells share a line
+// despite rounding.
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: LIST_GAP },
-  cell: { flexGrow: 1, minWidth: '47%', maxWidth: '100%' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', margin: -LIST_GAP / 2 },
+  cell: { flexGrow: 1, minWidth: '49.9%', maxWidth: '100%', padding: LIST_GAP / 2 },
 });

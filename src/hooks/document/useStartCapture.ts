@@ -6,6 +6,7 @@ import type { UnselectablePage } from '../../lib/models/openDocument';
 import type { CaptureSheetContent } from '../../lib/store/captureSheet';
 import type { DocumentStore } from '../../lib/store/document';
 import { getPageKey } from '../../lib/urls';
+import { prefetchEvidence } from '../../workflows/sources/collectEvidence';
 import { useServices, useShowToast, useStores } from '../appContext';
 
 const SELECTION_TIMEOUT_MS = 10_000;
@@ -21,7 +22,8 @@ export function useStartCapture(
   workspaceId: string,
   documentStore: DocumentStore,
 ): CaptureStarters {
-  const { repository, createId } = useServices();
+  const services = useServices();
+  const { repository, createId } = services;
   const { captureSheet } = useStores();
   const showToast = useShowToast();
   const navigation = useNavigation();
@@ -31,6 +33,7 @@ export function useStartCapture(
     if (!navigation.isFocused()) return;
     captureSheet.setState({ content });
     router.navigate('/new-capture');
+    if (content.document) prefetchEvidence(services, content.document, content.draft);
   }
 
   function resumeDraft(draft: CaptureDraft): void {
