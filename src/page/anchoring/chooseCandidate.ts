@@ -18,6 +18,8 @@ const RIVAL_MARGIN = 8;
 /** An ideograph or kana carries as much information as several Latin letters. */
 const CJK_WEIGHT = 3;
 const CJK_PATTERN = /[\u3040-\u9fff]{2}/;
+/** The dots of a table of contents and the blanks of a form make unrelated lines look alike. */
+const LEADER_PATTERN = /[._]{4,}/g;
 
 export function isSpanHidden(index: TextIndex, foldedSpan: TextSpan): boolean {
   return index.isHidden?.(toTextSpan(index, foldedSpan)) ?? false;
@@ -61,14 +63,18 @@ function isAcceptable(
   const { errorRate, score } = candidate;
   const weight = CJK_PATTERN.test(pattern.quote) ? CJK_WEIGHT : 1;
   const sideCount = countAgreeingSides(pattern, candidate, weight);
-  if (errorRate > MAX_ERROR_RATES[sideCount]) return false;
+  const significantRatio = pattern.quote.replace(LEADER_PATTERN, '').length / pattern.quote.length;
+  if (errorRate > significantRatio * MAX_ERROR_RATES[sideCount]) return false;
 
   const isKnownExact = errorRate === 0 && anchor.rivalScore !== undefined;
   const minEvidence = sideCount > 0 || isKnownExact ? MIN_EVIDENCE : MIN_STANDALONE_LENGTH;
   if ((pattern.quote.length + score) * weight < minEvidence) return false;
 
-  const isVisibleExact = errorRate === 0 && !isSpanHidden(index, candidate);
-  const scoreToBeat = isVisibleExact ? anchor.duplicateScore : anchor.rivalScore;
+  const isHidden = isSpanHidden(index, candidate);
+  // What remains may be only the quote's hidden text, such as the source of its formulas.
+  if (isHidden && errorRate > 0 && anchor.visibleText) return false;
+
+  const scoreToBeat = errorRate === 0 && !isHidden ? anchor.duplicateScore : anchor.rivalScore;
   // Text that was unique on the page cannot be a rival.
   if (isKnownExact && scoreToBeat === undefined) return true;
   if (scoreToBeat !== undefined && score <= scoreToBeat + RIVAL_MARGIN) return false;

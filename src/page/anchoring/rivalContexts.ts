@@ -3,7 +3,6 @@
 import type { TextAnchor } from '../../protocol/anchor';
 import { MAX_RIVAL_CONTEXT_COUNT, RIVAL_CONTEXT_LENGTH } from '../../protocol/anchorLimits';
 import { BACKWARD, FORWARD, type Direction } from './alignment';
-import type { Candidate } from './candidates';
 import type { Pattern } from './pattern';
 import { sliceBefore, type TextSpan } from './textIndex';
 import { removeLoneSurrogates } from './typography';
@@ -23,11 +22,11 @@ function countSharedLength(first: string, second: string, direction: Direction):
   return length;
 }
 
-/** Returns the text before and after `candidate` where it stops matching the context, if it does. */
+/** Returns the text before and after a span where it stops matching the context, if it does. */
 function readDivergences(
   text: string,
   { prefix, suffix }: Pattern,
-  { start, end, prefixScore, suffixScore }: Candidate,
+  { start, end }: TextSpan,
   slack: number,
 ): [before: string, after: string] {
   const length = RIVAL_CONTEXT_LENGTH + 2 * slack;
@@ -36,8 +35,8 @@ function readDivergences(
   const before = sliceBefore(text, start - sharedBefore + slack, length);
   const after = sliceBefore(text, end + sharedAfter - slack + length, length);
   return [
-    prefixScore < MAX_SHARED_RATIO * prefix.length ? before : '',
-    suffixScore < MAX_SHARED_RATIO * suffix.length ? after : '',
+    sharedBefore < MAX_SHARED_RATIO * prefix.length ? before : '',
+    sharedAfter < MAX_SHARED_RATIO * suffix.length ? after : '',
   ];
 }
 
@@ -46,7 +45,7 @@ export function listRivalContexts(
   text: string,
   pattern: Pattern,
   ownSpan: TextSpan,
-  rivals: Candidate[],
+  rivals: TextSpan[],
 ): string[] {
   const getDistance = ({ start, end }: TextSpan): number =>
     Math.max(ownSpan.start - end, start - ownSpan.end);
@@ -66,7 +65,7 @@ export function hasRivalContext(
   text: string,
   { rivalContexts = [] }: TextAnchor,
   pattern: Pattern,
-  candidate: Candidate,
+  candidate: TextSpan,
 ): boolean {
   return readDivergences(text, pattern, candidate, ALIGNMENT_SLACK).some((divergence) =>
     rivalContexts.some((context) => divergence.includes(context)),

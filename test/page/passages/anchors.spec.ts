@@ -69,6 +69,19 @@ test('a passage is unchanged in a copy without its hidden text and surroundings'
   expect(await webView.sendRequest('revealPassage', passage)).toEqual({ status: 'unchanged' });
 });
 
+test('a passage is missing when only its hidden text remains', async ({ webView }) => {
+  const hiddenText = `<span hidden>${QUOTE}</span>`;
+  const passage = await capturePassage(
+    webView,
+    `<p>${BEFORE} ⟦If ${hiddenText} holds,⟧ ${AFTER}</p>`,
+  );
+  await webView.openHtml(`<p>${BEFORE} ${hiddenText} ${AFTER}</p>`);
+
+  await highlightPassage(webView, passage);
+
+  expect(await listMarkedRanges(webView, 'insight')).toEqual([]);
+});
+
 test('a typed quote with a superscript is unchanged', async ({ webView }) => {
   await webView.openHtml('<p>It emits 10<sup>6</sup> tonnes.</p>');
 

@@ -53,6 +53,16 @@ test('a row is unchanged after a table of similar rows is sorted', () => {
   return expectMatch(rows.join('\n'), [...rows].reverse().join('\n'), 'unchanged');
 });
 
+test('a line of a table of contents is not taken for a new line with the same leader', () => {
+  const leader = '.'.repeat(50);
+
+  return expectMatch(
+    `${BEFORE} ⟦Acknowledgments${leader}20⟧ ${AFTER}`,
+    `${BEFORE} Response codes${leader}7 ${AFTER}`,
+    'missing',
+  );
+});
+
 describe('boilerplate in a filing', () => {
   const NOTICE =
     'These statements involve risks and uncertainties that management cannot predict. Actual results may differ materially. We undertake no obligation to update them, except as the law requires.';
