@@ -2,7 +2,10 @@ const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
 
+const phoneConfig = require('../metro.config');
+
 const config = getDefaultConfig(__dirname);
+config.transformer.getTransformOptions = phoneConfig.transformer.getTransformOptions;
 config.watchFolders.push(path.resolve(__dirname, '..'));
 // expo-sqlite loads SQLite as WebAssembly in a browser.
 config.resolver.assetExts.push('wasm');

@@ -12,6 +12,7 @@ import { AppContext } from './hooks/appContext';
 import { useStartup } from './hooks/useStartup';
 import { routeContext } from './routeContext';
 import type { Services } from './services';
+import { deleteOrphanedData } from './workflows/archiveCleanup';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -24,6 +25,13 @@ export function Root({ services }: { services: Services }): ReactElement | null 
   useEffect(() => {
     if (!isLoading) SplashScreen.hide();
   }, [isLoading]);
+
+  // As an effect, this is queued behind the first screen's queries. A failure leaves only unused
+  // files behind, and the next launch tries again.
+  useEffect(() => {
+    if (isLoading || startup.phase !== 'ready') return;
+    deleteOrphanedData(startup.context.services).catch(() => undefined);
+  }, [isLoading, startup]);
 
   if (isLoading) return null;
   if (startup.phase === 'failed') {

@@ -2,7 +2,6 @@ import { useEffect, useState } from 'react';
 
 import { createAppStores } from '../lib/store/appStores';
 import type { Services } from '../services';
-import { deleteOrphanedData } from '../workflows/archiveCleanup';
 import type { AppContextValue } from './appContext';
 
 export type StartupState =
@@ -14,8 +13,6 @@ async function openApp({ openRepository, ...otherServices }: Services): Promise<
   const services = { ...otherServices, repository: await openRepository() };
   const stores = await createAppStores(services.repository);
   const { lastWorkspaceId } = stores.settings.getState();
-  // A failure leaves only unused files behind, and the next launch tries again.
-  deleteOrphanedData(services).catch(() => undefined);
   return {
     phase: 'ready',
     context: { services, stores },
