@@ -5,6 +5,7 @@ import {
   MAX_ANCHOR_CONTEXT_LENGTH,
   MAX_ANCHOR_TEXT_LENGTH,
   MAX_PAGE_LABEL_LENGTH,
+  MAX_TEXT_FRAGMENT_LENGTH,
 } from './constants';
 
 const textSchema = v.pipe(v.string(), v.maxLength(MAX_ANCHOR_TEXT_LENGTH));
@@ -36,6 +37,14 @@ export const textAnchorSchema = v.object({
   occurrenceIndex: v.optional(v.pipe(integerSchema, v.minValue(0))),
 });
 export type TextAnchor = v.InferOutput<typeof textAnchorSchema>;
+
+/** The percent-encoded value of a `#:~:text=` directive. An invalid one is dropped, not refused. */
+export const textFragmentSchema = v.fallback(
+  v.nullable(
+    v.pipe(v.string(), v.maxLength(MAX_TEXT_FRAGMENT_LENGTH), v.regex(/^[\w%,.!~*'()-]+$/)),
+  ),
+  null,
+);
 
 export const pdfPageSchema = v.object({
   /** One-based position in the file, as used by `#page=`. */

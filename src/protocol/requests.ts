@@ -2,14 +2,9 @@
 // with a `response` or `failure` message that carries the same `requestId`.
 import * as v from 'valibot';
 
-import { pdfPageSchema, textAnchorSchema, type Passage } from './anchor';
+import { pdfPageSchema, textAnchorSchema, textFragmentSchema, type Passage } from './anchor';
 import { citationMetadataSchema } from './citationMetadata';
-import {
-  MAX_COPY_HTML_LENGTH,
-  MAX_QUOTE_LENGTH,
-  MAX_TEXT_FRAGMENT_LENGTH,
-  type CaptureType,
-} from './constants';
+import { MAX_COPY_HTML_LENGTH, MAX_QUOTE_LENGTH, type CaptureType } from './constants';
 
 const quoteSchema = v.pipe(v.string(), v.maxLength(MAX_QUOTE_LENGTH));
 const countSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
@@ -20,10 +15,8 @@ const selectionSnapshotSchema = v.object({
   isTruncated: v.boolean(),
   /** Null for text that cannot be anchored, such as the value of a text area. */
   anchor: v.nullable(textAnchorSchema),
-  /** Percent-encoded value of a `#:~:text=` directive, or null when none identifies the passage. */
-  textFragment: v.nullable(
-    v.pipe(v.string(), v.maxLength(MAX_TEXT_FRAGMENT_LENGTH), v.regex(/^[\w%,.!~*'()-]+$/)),
-  ),
+  /** Null when no directive identifies the passage. */
+  textFragment: textFragmentSchema,
   pdfPage: v.nullable(pdfPageSchema),
 });
 export type SelectionSnapshot = v.InferOutput<typeof selectionSnapshotSchema>;

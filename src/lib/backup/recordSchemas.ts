@@ -1,12 +1,8 @@
 import * as v from 'valibot';
 
-import { pdfPageSchema, textAnchorSchema } from '../../protocol/anchor';
+import { pdfPageSchema, textAnchorSchema, textFragmentSchema } from '../../protocol/anchor';
 import { citationMetadataSchema } from '../../protocol/citationMetadata';
-import {
-  MAX_QUOTE_LENGTH,
-  MAX_TEXT_FRAGMENT_LENGTH,
-  MAX_TITLE_LENGTH,
-} from '../../protocol/constants';
+import { MAX_QUOTE_LENGTH, MAX_TITLE_LENGTH } from '../../protocol/constants';
 import { CAPTURE_TYPES, MAX_ANNOTATION_LENGTH } from '../models/capture';
 import type { RecordBatch } from '../models/recordBatch';
 import { MAX_PDF_BYTES } from '../models/savedCopy';
@@ -26,14 +22,6 @@ function isTimestamp(text: string): boolean {
 const idSchema = v.pipe(v.string(), v.regex(ID_PATTERN));
 const timestampSchema = v.pipe(v.string(), v.check(isTimestamp));
 const titleSchema = v.pipe(v.string(), v.maxLength(MAX_TITLE_LENGTH));
-
-/** A capture is complete without this link hint, so an invalid one is dropped, not refused. */
-const textFragmentSchema = v.fallback(
-  v.nullable(
-    v.pipe(v.string(), v.maxLength(MAX_TEXT_FRAGMENT_LENGTH), v.regex(/^[\w%,.!~*'()-]+$/)),
-  ),
-  null,
-);
 
 const workspaceSchema = v.object({
   id: idSchema,

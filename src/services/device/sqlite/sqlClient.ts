@@ -1,6 +1,6 @@
 import { StorageError } from '../../repository/errors';
 import type { BoundValues, Connection, SqlValue } from './connection';
-import { sanitizeText } from './sanitizeText';
+import { sanitizeText, stringifySanitized } from './sanitizeText';
 
 /** The key `id` binds `$id`. A boolean is bound as 0 or 1, and an array or object as JSON. */
 export type SqlParameters = Record<string, SqlValue | boolean | object>;
@@ -18,15 +18,11 @@ export function throwStorageError(cause: unknown): never {
   throw new StorageError(cause instanceof Error ? cause.message : String(cause), { cause });
 }
 
-function sanitizeJsonValue(_key: string, value: unknown): unknown {
-  return typeof value === 'string' ? sanitizeText(value) : value;
-}
-
 function encodeValue(value: SqlParameters[string]): SqlValue {
   if (typeof value === 'string') return sanitizeText(value);
   if (typeof value === 'boolean') return Number(value);
   if (typeof value === 'number' || value === null) return value;
-  return JSON.stringify(value, sanitizeJsonValue);
+  return stringifySanitized(value);
 }
 
 function encodeParameters(parameters: SqlParameters = {}): BoundValues {
