@@ -99,16 +99,17 @@ export function createAppDriver(page: Page, device: Device) {
     return page.context().setOffline(isOffline);
   }
 
-  /** Saves a screenshot once animations and streamed frames have settled. */
-  async function saveScreenshot(path: string) {
+  /** Returns a screenshot once animations and streamed frames have settled. */
+  async function takeScreenshot() {
     let previousImage = await page.screenshot();
     await waitUntil('the window stops changing', async () => {
       await sleep(SCREENSHOT_INTERVAL_MS);
-      const image = await page.screenshot({ path });
+      const image = await page.screenshot();
       const isUnchanged = image.equals(previousImage);
       previousImage = image;
       return isUnchanged;
     });
+    return previousImage;
   }
 
   return {
@@ -128,6 +129,6 @@ export function createAppDriver(page: Page, device: Device) {
     pickFile,
     readClipboard,
     setOffline,
-    saveScreenshot,
+    takeScreenshot,
   };
 }
