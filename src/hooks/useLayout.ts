@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { useWindowDimensions, type ViewStyle } from 'react-native';
+import { useWindowDimensions, type ScaledSize, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_COLUMN, SPACE, SPLIT_MIN_WIDTH } from '../design/layout';
@@ -10,8 +10,12 @@ const LARGE_FONT_SCALE = 1.3;
 /** True inside the split layout's right pane. */
 export const InsidePaneContext = createContext(false);
 
+export function isSplitWindow({ width }: ScaledSize): boolean {
+  return width >= SPLIT_MIN_WIDTH;
+}
+
 export function useIsSplitLayout(): boolean {
-  return useWindowDimensions().width >= SPLIT_MIN_WIDTH;
+  return isSplitWindow(useWindowDimensions());
 }
 
 /** True when the system's text size is so large that decorations should yield their width to it. */

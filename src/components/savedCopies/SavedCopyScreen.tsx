@@ -1,7 +1,8 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 
 import { useServices } from '../../hooks/appContext';
 import { useSavedCopy } from '../../hooks/sources/useSavedCopy';
+import { useBackPress } from '../../hooks/useBackPress';
 import { createDocumentStore } from '../../lib/store/document';
 import { DocumentNotices } from '../document/DocumentNotices';
 import { FindBar } from '../document/FindBar';
@@ -33,6 +34,14 @@ export function SavedCopyScreen({ savedCopyId, captureId }: SavedCopyScreenProps
       .catch(() => null)
       .then((captureToReveal) => documentStore.setState({ captureToReveal }));
   }, [captureId, documentStore, repository]);
+
+  useBackPress(
+    useCallback(() => {
+      if (!documentStore.getState().isFindOpen) return false;
+      documentStore.setState({ isFindOpen: false });
+      return true;
+    }, [documentStore]),
+  );
 
   if (!copy) {
     return (

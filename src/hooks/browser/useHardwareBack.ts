@@ -1,29 +1,29 @@
-import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { Dimensions } from 'react-native';
 
 import type { Browser } from '../../lib/store/browser';
+import { useStores } from '../appContext';
+import { useBackPress } from '../useBackPress';
+import { isSplitWindow } from '../useLayout';
 
-/** Undoes the innermost state. Returns false when none is left, and the screen should close. */
-function handleBackPress({ store, documentStore, goBack }: Browser): boolean {
-  const { addressDraft, isReadingMode, canGoBack } = store.getState();
-  if (addressDraft !== null) store.setState({ addressDraft: null });
-  else if (documentStore.getState().isFindOpen) documentStore.setState({ isFindOpen: false });
-  else if (canGoBack) goBack();
-  else if (isReadingMode) store.setState({ isReadingMode: false });
-  else return false;
-  return true;
-}
+/** Has Android's Back button undo the Browser's innermost state. With none left, the screen closes. */
+export function useHardwareBack({ store, documentStore, goBack }: Browser): void {
+  const { pane } = useStores();
 
-/** Handles Android's Back button while the Browser is the focused screen. */
-export function useHardwareBack(browser: Browser): void {
-  useFocusEffect(
+  useBackPress(
     useCallback(() => {
-      if (Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
-        handleBackPress(browser),
-      );
-      return () => subscription.remove();
-    }, [browser]),
+      const { addressDraft, isReadingMode, canGoBack } = store.getState();
+      const isCaptureOpen =
+        pane.getState().openCaptureId !== null &&
+        !isReadingMode &&
+        isSplitWindow(Dimensions.get('window'));
+      if (addressDraft !== null) store.setState({ addressDraft: null });
+      else if (documentStore.getState().isFindOpen) documentStore.setState({ isFindOpen: false });
+      else if (isCaptureOpen) pane.setState({ openCaptureId: null });
+      else if (canGoBack) goBack();
+      else if (isReadingMode) store.setState({ isReadingMode: false });
+      else return false;
+      return true;
+    }, [documentStore, goBack, pane, store]),
   );
 }

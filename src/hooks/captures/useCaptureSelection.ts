@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 
 import type { Capture } from '../../lib/models/capture';
+import { useBackPress } from '../useBackPress';
 
 export interface CaptureSelection {
   /** By id, in the order selected. Null outside selection mode. It outlasts filter changes. */
@@ -21,6 +22,12 @@ export function useCaptureSelection(): CaptureSelection {
       return next;
     });
   }, []);
+
+  const handleBackPress = useCallback(() => {
+    setSelectedCaptures(null);
+    return true;
+  }, []);
+  useBackPress(selectedCaptures ? handleBackPress : null);
 
   return {
     selectedCaptures,
