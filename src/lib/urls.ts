@@ -1,3 +1,7 @@
+import { toASCII } from 'punycode/';
+
+const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
+
 const LOCAL_FILE_PATTERN = /^ibid-file:\/\/([0-9a-f-]{36})\/([^/?#]+)(?:#.*)?$/;
 
 const TRACKING_PARAMETER_PATTERN =
@@ -12,10 +16,22 @@ export interface LocalFile {
 export function parseWebUrl(url: string): URL | null {
   if (!/^https?:\/\//i.test(url)) return null;
   try {
-    return new URL(url);
+    const parsedUrl = new URL(url);
+    // Expo's `URL` leaves an international host in Unicode, whereas web views report Punycode.
+    if (NON_ASCII_PATTERN.test(parsedUrl.hostname)) {
+      parsedUrl.hostname = toASCII(parsedUrl.hostname.normalize('NFKC').toLowerCase());
+    }
+    return parsedUrl;
   } catch {
     return null;
   }
+}
+
+/** Like `parseWebUrl`, but throws where that returns null. */
+export function requireWebUrl(url: string): URL {
+  const parsedUrl = parseWebUrl(url);
+  if (!parsedUrl) throw new Error(`url must be an http(s) URL, received "${url}"`);
+  return parsedUrl;
 }
 
 /** Returns the URL that identifies a PDF opened from the device. No web view ever loads it. */

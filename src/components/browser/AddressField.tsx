@@ -54,6 +54,13 @@ export function AddressField(): ReactElement {
     store.setState({ addressDraft, refusedAddress: null });
   }
 
+  function startEditing(): void {
+    if (store.getState().addressDraft !== null) return;
+    setDraft(text);
+    // iOS applies `selectTextOnFocus` only in `focus()`, which is skipped once a tap has focused.
+    if (Platform.OS === 'ios') inputRef.current?.setSelection(0, text.length);
+  }
+
   function clearDraft(): void {
     inputRef.current?.focus();
     setDraft('');
@@ -83,7 +90,7 @@ export function AddressField(): ReactElement {
         submitBehavior="submit"
         disableFullscreenUI
         maxFontSizeMultiplier={MAX_FONT_SCALE}
-        onFocus={() => setDraft(store.getState().addressDraft ?? text)}
+        onFocus={startEditing}
         onChangeText={setDraft}
         onSubmitEditing={({ nativeEvent }) => submitText(nativeEvent.text)}
         style={[styles.input, { color: colors.ink }]}

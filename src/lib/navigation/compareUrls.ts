@@ -1,17 +1,10 @@
-import { toASCII } from 'punycode/';
-
 import { decodePathSegment, parseWebUrl, removeFragment } from '../urls';
-
-/** Expo's `URL` leaves an international host in Unicode, whereas web views report Punycode. */
-function getAsciiOrigin({ protocol, hostname, port }: URL): string {
-  return `${protocol}//${toASCII(hostname.toLowerCase())}:${port}`;
-}
 
 /** The platform, the page and the app each percent-encode a different set of characters. */
 function getDocumentKey(url: string): string {
   const parsedUrl = parseWebUrl(url);
   if (!parsedUrl) return removeFragment(url);
-  return getAsciiOrigin(parsedUrl) + decodePathSegment(parsedUrl.pathname + parsedUrl.search);
+  return parsedUrl.origin + decodePathSegment(parsedUrl.pathname + parsedUrl.search);
 }
 
 /** True when the URLs differ at most in their fragment and their encoding. */
@@ -25,7 +18,7 @@ export function isSameOrigin(first: string, second: string | null): boolean {
   if (first === second) return true;
   const firstUrl = parseWebUrl(first);
   const secondUrl = parseWebUrl(second ?? '');
-  return !!firstUrl && !!secondUrl && getAsciiOrigin(firstUrl) === getAsciiOrigin(secondUrl);
+  return !!firstUrl && !!secondUrl && firstUrl.origin === secondUrl.origin;
 }
 
 /** True when a link to `targetUrl` scrolls the document at `currentUrl` instead of loading. */

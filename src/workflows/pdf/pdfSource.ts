@@ -1,7 +1,7 @@
 import { fromByteArray } from 'base64-js';
 
 import { MAX_PDF_BYTES, type SavedCopy } from '../../lib/models/savedCopy';
-import { removeFragment } from '../../lib/urls';
+import { removeFragment, requireWebUrl } from '../../lib/urls';
 import type { PdfResource, PdfViewerConfig } from '../../protocol/pdfViewer';
 import type { FileReader, FileStore } from '../../services/files';
 import { loadViewerAsset, loadViewerHtml } from './viewerBundles';
@@ -25,7 +25,7 @@ export function getSourceUrl(source: PdfSource): string {
 /** A remote file's viewer takes the file's origin, so that its request carries the site's cookies. */
 export function getViewerBaseUrl(source: PdfSource): string {
   if (source.kind === 'savedCopy') return ARCHIVE_BASE_URL;
-  const { origin, pathname, search } = new URL(source.url);
+  const { origin, pathname, search } = requireWebUrl(source.url);
   return origin + pathname + search;
 }
 

@@ -1,6 +1,8 @@
 // Replaces the native halves of the libraries. Their JavaScript, and all of the app's, runs as is.
 import 'react-native-gesture-handler/jestSetup';
 
+import { TextInput } from 'react-native';
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
@@ -34,3 +36,6 @@ jest.mock('../../../src/routeContext', () => ({
     .requireActual('expo-router/build/testing-library/context-stubs')
     .requireContext(`${__dirname}/../../../src/app`),
 }));
+
+// React Native's own mock lacks this method.
+TextInput.prototype.setSelection = jest.fn();

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { WebView, type WebViewProps as NativeWebViewProps } from 'react-native-webview';
 
 import { isSameUrl } from '../../../lib/navigation/compareUrls';
-import { parseWebUrl } from '../../../lib/urls';
+import { requireWebUrl } from '../../../lib/urls';
 import type { WebViewProps, WebViewSource } from '../../webView';
 import { createAndroidEventAdapter } from './androidEventAdapter';
 import type { EventAdapter, WebViewListener } from './eventAdapter';
@@ -30,17 +30,21 @@ const FIXED_PROPS: NativeWebViewProps = {
   decelerationRate: 0.998,
 };
 
-function createUrlSource(url: string): { uri: string } {
-  const parsedUrl = parseWebUrl(url);
+/** `URL` leaves these in a query. `NSURL` rejects them, and then each `%` is encoded a second time. */
+const IOS_INVALID_CHARACTER_PATTERN = /[\\^`{|}]/g;
+
+function createNativeUrl(url: string): string {
   // iOS passes a URL without a host to its file loader, which raises a native exception.
-  if (!parsedUrl) throw new Error(`url must be an http(s) URL, received "${url}"`);
-  return { uri: parsedUrl.href };
+  const { href } = requireWebUrl(url);
+  return Platform.OS === 'ios'
+    ? href.replace(IOS_INVALID_CHARACTER_PATTERN, encodeURIComponent)
+    : href;
 }
 
 function createNativeSource(source: WebViewSource): NativeSource {
   return source.kind === 'url'
-    ? createUrlSource(source.url)
-    : { html: source.html, baseUrl: source.baseUrl };
+    ? { uri: createNativeUrl(source.url) }
+    : { html: source.html, baseUrl: createNativeUrl(source.baseUrl) };
 }
 
 interface BoundAdapter extends EventAdapter {
@@ -57,7 +61,8 @@ function createAdapter(initialSource: WebViewSource): BoundAdapter {
     onEvent: (event) => listener?.onEvent(event),
     onMessage: (data, senderUrl) => listener?.onMessage(data, senderUrl),
   });
-  adapter.expectLoad(initialSource.kind === 'url' ? initialSource.url : initialSource.baseUrl);
+  const initialUrl = initialSource.kind === 'url' ? initialSource.url : initialSource.baseUrl;
+  adapter.expectLoad(createNativeUrl(initialUrl));
   return {
     ...adapter,
     setListener(nextListener) {
@@ -94,7 +99,7 @@ export function DeviceWebView({
       loadUrl(url) {
         // Both platforms ignore a source that equals the current URL.
         if (isSameUrl(adapter.getCommittedUrl(), url)) return runCommand('reload');
-        const urlSource = createUrlSource(url);
+        const urlSource = { uri: createNativeUrl(url) };
         adapter.expectLoad(urlSource.uri);
         // They also ignore an unchanged source. Alternating the default method changes it.
         setSource((previous) =>
