@@ -55,6 +55,12 @@ async function captureQuote() {
   await tapButton('Save');
 }
 
+// The entry point keeps one repository for the life of the process.
+beforeEach(async () => {
+  const repository = await App().props.services.openRepository();
+  await repository.deleteAll();
+});
+
 afterEach(() => jest.clearAllMocks());
 
 test('a captured quote is exported as a Markdown file', async () => {

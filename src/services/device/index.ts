@@ -4,6 +4,7 @@ import { Directory, Paths } from 'expo-file-system';
 import { defaultDatabaseDirectory } from 'expo-sqlite';
 
 import type { Services } from '..';
+import type { Repository } from '../repository';
 import { excludeFromBackup } from './backupExclusion';
 import { deviceClipboard } from './clipboard';
 import { deletePickedFiles, deviceFilePicker } from './filePicker';
@@ -42,13 +43,20 @@ export function createDeviceServices(): Services {
   const exportStore = createDeviceFileStore(new Directory(Paths.cache, 'exports'));
   const storagePreparation = prepareStorage([archive, exportStore]);
   const generators = { getCurrentTime: () => new Date(), createId: randomUUID };
+  let repository: Promise<Repository> | null = null;
 
   return {
     ...generators,
     async openRepository() {
       // No screen, and therefore no web view, is mounted before this resolves.
       await storagePreparation;
-      return openExpoRepository(generators);
+      // Android remounts the app when it recreates the activity. A second repository would share
+      // the first one's native connection, but not its queue.
+      repository ??= openExpoRepository(generators).catch((error: unknown) => {
+        repository = null;
+        throw error;
+      });
+      return repository;
     },
     WebView: DeviceWebView,
     sheets: deviceSheets,

@@ -5,7 +5,7 @@ import { DocumentDirectoryPath } from './nativeFileSystem';
 
 export const defaultDatabaseDirectory = `${DocumentDirectoryPath}/SQLite`;
 
-export async function openDatabaseAsync() {
+export const openDatabaseAsync = jest.fn(async () => {
   const connection = openNodeConnection();
 
   async function executeStatement(sql: string, values: BoundValues) {
@@ -22,4 +22,4 @@ export async function openDatabaseAsync() {
       finalizeAsync: async () => undefined,
     }),
   };
-}
+});
