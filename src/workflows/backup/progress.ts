@@ -1,5 +1,4 @@
-/** The longest stretch of work between two turns of the event loop. */
-const YIELD_INTERVAL_MS = 100;
+import { createYielder } from '../../lib/yielder';
 
 export interface TaskOptions {
   /** Receives values from 0 to 1, in steps of at least 0.01. */
@@ -14,15 +13,11 @@ export interface ProgressTracker {
   advance(amount: number): Promise<void>;
 }
 
-/**
- * File access on a device is synchronous behind its promises, so `advance` yields through a timer
- * to let the screen draw and receive touches.
- */
 export function createProgressTracker({ onProgress, signal }: TaskOptions): ProgressTracker {
   let totalAmount = 0;
   let completedAmount = 0;
   let reportedPercent = 0;
-  let lastYieldTime = performance.now();
+  const yieldIfDue = createYielder();
 
   return {
     addTotal(amount) {
@@ -35,10 +30,7 @@ export function createProgressTracker({ onProgress, signal }: TaskOptions): Prog
         reportedPercent = percent;
         onProgress?.(Math.min(1, percent / 100));
       }
-      if (performance.now() - lastYieldTime >= YIELD_INTERVAL_MS) {
-        await new Promise((resolve) => setTimeout(resolve, 0));
-        lastYieldTime = performance.now();
-      }
+      await yieldIfDue();
       if (signal?.aborted) throw new Error('Task aborted');
     },
   };
