@@ -7,15 +7,14 @@ import { useDataRefresh } from './useDataRefresh';
 import type { Query } from './useQuery';
 
 export interface PagedList<Item> extends Query<Item[]> {
-  hasMore: boolean;
   loadMore(): void;
 }
 
 /** Like `useQuery`, for a list that is loaded one page at a time. `loadPage` must be memoised. */
 export function usePagedList<Item>(topic: DataTopic, loadPage: PageLoader<Item>): PagedList<Item> {
   const [store] = useState(createPagedListStore<Item>);
-  const { items, hasMore, hasFailed, runQuery, loadMore } = useStore(store);
+  const { items, hasFailed, runQuery, loadMore } = useStore(store);
   const reload = useCallback(() => runQuery(loadPage), [loadPage, runQuery]);
   useDataRefresh(topic, reload);
-  return { data: items, hasMore, hasFailed, reload, loadMore };
+  return { data: items, hasFailed, reload, loadMore };
 }

@@ -43,7 +43,7 @@ export function CitationForm({ source }: { source: Source }): ReactElement {
     control,
     initialValues,
     saveError,
-    save,
+    saveChanges,
     isConfirmingDiscard,
     discardChanges,
     keepEditing,
@@ -51,7 +51,7 @@ export function CitationForm({ source }: { source: Source }): ReactElement {
   return (
     <>
       <ScreenHeader title="Citation">
-        <Button label="Save" variant="solid" isCompact onPress={save} style={styles.save} />
+        <Button label="Save" variant="solid" isCompact onPress={saveChanges} style={styles.save} />
       </ScreenHeader>
       {saveError && <NoticeStrip icon="alert-circle" message={saveError} />}
       <FormScrollView>

@@ -21,7 +21,7 @@ export interface CitationFormState {
   control: CitationFormControl;
   initialValues: CitationFormValues;
   saveError: string | undefined;
-  save(): void;
+  saveChanges(): void;
   /** True after an attempt to leave the screen with unsaved changes. */
   isConfirmingDiscard: boolean;
   discardChanges(): void;
@@ -63,7 +63,7 @@ export function useCitationForm(source: Source): CitationFormState {
     control,
     initialValues,
     saveError: errors.root?.message,
-    save: () => void handleSubmit(saveCorrections)(),
+    saveChanges: () => void handleSubmit(saveCorrections)(),
     isConfirmingDiscard: blockedAction !== null,
     discardChanges() {
       setBlockedAction(null);

@@ -3,7 +3,7 @@ import { getYear } from '../../protocol/citations/parseDate';
 import { createDoiUrl } from '../../protocol/citations/parseDoi';
 import type { Capture } from '../models/capture';
 import type { Source } from '../models/source';
-import { getDomain, parseWebUrl } from '../urls';
+import { getDomain, parseWebUrl, removeCredentials } from '../urls';
 
 const MAX_LISTED_AUTHOR_COUNT = 20;
 
@@ -22,7 +22,7 @@ export function getSourceTitle({ metadata, url }: Source): string {
 
 /** Returns the empty string for a local file, whose URL opens nowhere else. */
 export function getPublicUrl({ url }: Source): string {
-  return parseWebUrl(url) ? url.replace(/^(https?:\/\/)[^/?#]*@/i, '$1') : '';
+  return parseWebUrl(url) ? removeCredentials(url) : '';
 }
 
 /** `Jean-Paul R` becomes `J.-P. R.`. Names in scripts without capitals are kept whole. */
