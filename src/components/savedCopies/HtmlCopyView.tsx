@@ -72,7 +72,8 @@ export function HtmlCopyView({
       )}
       {!connection && (
         <ActivityIndicator
-          aria-label="Loading"
+          accessible
+          accessibilityLabel="Loading"
           color={colors.supporting}
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.page }]}
         />
