@@ -14,6 +14,12 @@ export interface Block extends Box {
   contentIndex: number;
 }
 
+/**
+ * Finding the reading order and the footnotes is quadratic in the blocks. A page with more, such as
+ * a map, is read in content order and has no footnotes.
+ */
+export const MAX_ANALYZED_BLOCK_COUNT = 1000;
+
 // Distances between baselines are multiples of the font size.
 const MIN_LINE_PITCH = 0.7;
 const SINGLE_SPACED_PITCH = 1.2;

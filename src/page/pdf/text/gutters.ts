@@ -9,6 +9,8 @@ const MIN_COLUMN_WIDTH = 8;
 /** Prose fills at least this fraction of its width. The cells of a table fill less. */
 const MIN_PROSE_COVERAGE = 0.72;
 const MIN_GUTTER_ROW_COUNT = 3;
+/** Comparing rows is quadratic in their gaps. A row with more gaps than this is not prose. */
+const MAX_ROW_GAP_COUNT = 100;
 
 interface Gap {
   left: number;
@@ -42,7 +44,7 @@ function listGapsBetweenProse(row: TextRun[]): Gap[] {
       isProse(row[index], row[row.length - 1], totalWidth - widthBefore);
     if (isWide(gap) && isBetweenProse) gaps.push(gap);
   }
-  return gaps;
+  return gaps.length <= MAX_ROW_GAP_COUNT ? gaps : [];
 }
 
 function intersectGaps(gaps: Gap[], otherGaps: Gap[]): Gap[] {

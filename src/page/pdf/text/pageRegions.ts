@@ -1,4 +1,4 @@
-import { overlapsHorizontally, type Block } from './blocks';
+import { MAX_ANALYZED_BLOCK_COUNT, overlapsHorizontally, type Block } from './blocks';
 import type { Line } from './lines';
 import { splitIntoBands } from './readingOrder';
 
@@ -8,7 +8,8 @@ const FOOTER_ZONE_START = 0.8;
 
 const MAX_EDGE_BAND_COUNT = 2;
 const MAX_EDGE_LINE_COUNT = 3;
-const MAX_FOOTNOTE_SIZE_RATIO = 0.93;
+/** Footnotes and running text are smaller than this fraction of the body's font size. */
+export const MAX_SMALL_TYPE_RATIO = 0.93;
 
 const FOOTNOTE_MARKER_PATTERN = /^(?:[*∗†‡]|\d{1,3} \p{Lu})/u;
 
@@ -41,8 +42,9 @@ export function findFootnoteBlocks(
   edgeBlocks: Set<Block>,
   bodyFontSize: number,
 ): Block[] {
+  if (blocks.length > MAX_ANALYZED_BLOCK_COUNT) return [];
   const isSmall = ({ lines }: Block): boolean =>
-    lines[0].fontSize < MAX_FOOTNOTE_SIZE_RATIO * bodyFontSize;
+    lines[0].fontSize < MAX_SMALL_TYPE_RATIO * bodyFontSize;
   const bodyBlocks = blocks.filter((block) => !isSmall(block) && !edgeBlocks.has(block));
 
   function endsColumn(block: Block): boolean {

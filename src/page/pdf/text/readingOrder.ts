@@ -1,6 +1,6 @@
 // A recursive XY cut. Content order alone is not enough: browsers print headings last, and
 // typesetters print footnotes first. It still decides where the geometry is ambiguous.
-import { overlapsHorizontally, type Block } from './blocks';
+import { MAX_ANALYZED_BLOCK_COUNT, overlapsHorizontally, type Block } from './blocks';
 
 export interface PageFlow {
   isRightToLeft: boolean;
@@ -62,7 +62,9 @@ function splitIntoSections(blocks: Block[], flow: PageFlow): Block[][] {
   return sections;
 }
 
+/** Returns `blocks` in reading order, or as they are above `MAX_ANALYZED_BLOCK_COUNT`. */
 export function sortBlocks(blocks: Block[], flow: PageFlow): Block[] {
+  if (blocks.length > MAX_ANALYZED_BLOCK_COUNT) return blocks;
   let groups = splitIntoSections(blocks, flow);
   if (groups.length === 1) {
     groups = splitIntoColumns(blocks);

@@ -1,4 +1,5 @@
 import type { PageText, PrintedLine } from './pageLayout';
+import { MAX_SMALL_TYPE_RATIO } from './pageRegions';
 
 /** Left-hand and right-hand pages often have different headers. */
 export const RUNNING_TEXT_PAGE_RADIUS = 2;
@@ -49,7 +50,10 @@ export function isRunningText(
   if (!line.isAtEdge) return false;
   if (PAGE_NUMBER_PATTERN.test(line.text)) return true;
   const edgeDistance = Math.min(line.baseline, page.height - line.baseline);
-  if (edgeDistance < OUTER_MARGIN * page.height && line.fontSize < 0.93 * page.bodyFontSize) {
+  if (
+    edgeDistance < OUTER_MARGIN * page.height &&
+    line.fontSize < MAX_SMALL_TYPE_RATIO * page.bodyFontSize
+  ) {
     return true;
   }
   for (let offset = -RUNNING_TEXT_PAGE_RADIUS; offset <= RUNNING_TEXT_PAGE_RADIUS; offset++) {
