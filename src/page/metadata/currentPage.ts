@@ -1,5 +1,12 @@
 import { PAGE_API_NAME } from '../../protocol/constants';
+import { readDocumentTitle } from '../runtime/location';
 import type { TagGroup } from './tagGroup';
+
+/** The folded text of the visible `h1` elements, and of the visible `h1` and `h2` elements. */
+interface Headings {
+  mainTitles: Set<string>;
+  allTitles: Set<string>;
+}
 
 /** Reduces a title to its letters and digits, for comparison. */
 function foldTitle(title: string): string {
@@ -18,7 +25,7 @@ function resolveUrl(url: string): URL | null {
 }
 
 /** True when `url` has the location's path, query and, for a hash router, fragment. */
-export function isCurrentUrl(url: string): boolean {
+function isCurrentUrl(url: string): boolean {
   const [claimedRoute, currentRoute] = [resolveUrl(url), location].map((address) => {
     if (!address) return null;
     const routeFragment = /^#[/!]/.test(address.hash) ? address.hash : '';
@@ -28,7 +35,7 @@ export function isCurrentUrl(url: string): boolean {
 }
 
 export function isInDocumentTitle(title: string): boolean {
-  return foldTitle(title) !== '' && foldTitle(String(document.title)).includes(foldTitle(title));
+  return foldTitle(title) !== '' && foldTitle(readDocumentTitle()).includes(foldTitle(title));
 }
 
 function listHeadings(tagName: 'h1' | 'h2'): string[] {
@@ -38,12 +45,18 @@ function listHeadings(tagName: 'h1' | 'h2'): string[] {
     .filter(Boolean);
 }
 
+function readHeadings(): Headings {
+  const mainTitles = listHeadings('h1');
+  return {
+    mainTitles: new Set(mainTitles),
+    allTitles: new Set([...mainTitles, ...listHeadings('h2')]),
+  };
+}
+
 /** The document title alone is weak evidence, because a route change can leave it behind too. */
-function isDisplayedTitle(title: string): boolean {
-  const mainHeadings = listHeadings('h1');
-  if (mainHeadings.includes(foldTitle(title))) return true;
-  const headings = [...mainHeadings, ...listHeadings('h2')];
-  return isInDocumentTitle(title) && (headings.length === 0 || headings.includes(foldTitle(title)));
+function isDisplayedTitle(title: string, { mainTitles, allTitles }: Headings): boolean {
+  if (mainTitles.has(foldTitle(title))) return true;
+  return isInDocumentTitle(title) && (allTitles.size === 0 || allTitles.has(foldTitle(title)));
 }
 
 export function hasRouteChanged(): boolean {
@@ -53,10 +66,15 @@ export function hasRouteChanged(): boolean {
   return !isCurrentUrl(navigationEntry?.name ?? location.href);
 }
 
-/** True when the page on screen confirms that `group` is about it. */
-export function describesCurrentPage({ url, fields }: TagGroup): boolean {
+function describesCurrentPage({ url, fields }: TagGroup, headings: Headings): boolean {
   if (isCurrentUrl(url)) return true;
   const hasCurrentPath =
     !url || isCurrentUrl(url.replace(/[?#].*|$/, location.search + location.hash));
-  return hasCurrentPath && isDisplayedTitle(fields.title ?? '');
+  return hasCurrentPath && isDisplayedTitle(fields.title ?? '', headings);
+}
+
+/** Returns the `groups` that the page on screen confirms to be about it. */
+export function filterCurrentGroups(groups: TagGroup[]): TagGroup[] {
+  const headings = readHeadings();
+  return groups.filter((group) => describesCurrentPage(group, headings));
 }

@@ -1,7 +1,7 @@
 import { MAX_AUTHOR_COUNT, MAX_FIELD_LENGTH } from '../../protocol/citationLimits';
 import type { Author, CitationMetadata } from '../../protocol/citationMetadata';
 import { truncateText } from '../../protocol/truncateText';
-import { describesCurrentPage, hasRouteChanged } from './currentPage';
+import { filterCurrentGroups, hasRouteChanged } from './currentPage';
 import { readJsonLdGroup } from './jsonLd';
 import {
   readDublinCoreGroup,
@@ -20,7 +20,7 @@ function listTagGroups(): TagGroup[] {
     readJsonLdGroup(),
     readOpenGraphGroup(tags),
   ].filter((group) => group !== undefined);
-  return hasRouteChanged() ? groups.filter(describesCurrentPage) : groups;
+  return hasRouteChanged() ? filterCurrentGroups(groups) : groups;
 }
 
 function isWithinLimit(author: Author): boolean {

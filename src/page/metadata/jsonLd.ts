@@ -6,7 +6,7 @@ import {
 } from '../../protocol/citations/parseAuthors';
 import { parseDate } from '../../protocol/citations/parseDate';
 import { parseDoi } from '../../protocol/citations/parseDoi';
-import { describesCurrentPage, isInDocumentTitle } from './currentPage';
+import { filterCurrentGroups, isInDocumentTitle } from './currentPage';
 import { cleanValue, formatPageRange, parseFirst, type TagGroup } from './tagGroup';
 
 type JsonNode = Record<string, unknown>;
@@ -115,5 +115,5 @@ export function readJsonLdGroup(): TagGroup | undefined {
     .filter((node) => hasType(node, WORK_TYPE_PATTERN))
     .map((work) => readWork(work, index));
   // Several works are a list of teasers, of which at most one is this page.
-  return groups.length > 1 ? groups.find(describesCurrentPage) : groups[0];
+  return groups.length > 1 ? filterCurrentGroups(groups)[0] : groups[0];
 }

@@ -13,11 +13,15 @@ interface LocationObserver {
 /** Keeps a page that rewrites its URL on every scroll event below the app's message rate limit. */
 const LOCATION_THROTTLE_MS = 100;
 
+/** An element named "title" shadows `document.title`; the prototype's getter is unaffected. */
+export function readDocumentTitle(): string {
+  return Reflect.get(Document.prototype, 'title', document);
+}
+
 export function readLocation(): PageLocation {
   return {
     url: location.href.slice(0, MAX_URL_LENGTH),
-    // An element named "title" shadows `document.title`; the prototype's getter is unaffected.
-    title: truncateText(Reflect.get(Document.prototype, 'title', document), MAX_TITLE_LENGTH),
+    title: truncateText(readDocumentTitle(), MAX_TITLE_LENGTH),
   };
 }
 

@@ -102,6 +102,13 @@ const CASES = [
     expected: {},
   },
   {
+    name: 'an element named "title" does not hide the title that tells a name from a headline',
+    html:
+      createJsonLd({ '@type': 'Article', headline: 'A tax on ships', name: 'Levy' }) +
+      '<title>Levy</title><img name="title">',
+    expected: { title: 'Levy' },
+  },
+  {
     name: 'a list of teasers gives no author',
     html:
       createJsonLd(
@@ -121,6 +128,15 @@ for (const { name, html, expected } of CASES) {
     expect(await extractMetadata(webView)).toEqual({ ...EMPTY_METADATA, ...expected });
   });
 }
+
+test('measures each heading once, however many works a page lists', async ({ webView }) => {
+  const teaser = `${createJsonLd({ '@type': 'NewsArticle', headline: 'Levy' })}<h2>Levy</h2>`;
+  await webView.openHtml(teaser.repeat(200));
+  await webView.injectScript(`window.measurementCount = 0;
+    HTMLHeadingElement.prototype.getClientRects = () => [window.measurementCount++];`);
+  await extractMetadata(webView);
+  expect(await webView.evaluate(() => window.measurementCount)).toBe(200);
+});
 
 test.describe('after an in-page route change', () => {
   function changeRoute(
