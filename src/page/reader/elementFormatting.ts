@@ -1,13 +1,10 @@
 // Expresses in markup the meaning that a page's style sheets give to an element.
+import { MAX_DROP_CAP_LENGTH, MIN_SPACE_MARGIN } from '../selection/boxLayout';
 import { getScriptPosition } from '../selection/inlineFormatting';
 import { HTML_TAG_NAMES } from './sanitizeCopy';
 
 /** The browser draws these as blocks, so they become plain spans when a page draws them inline. */
 const BLOCK_TAG_PATTERN = /^(?:div|p|section|aside|header|footer|h[1-6])$/;
-
-/** In CSS pixels. */
-const MIN_SPACE_MARGIN = 4;
-const MAX_DROP_CAP_LENGTH = 2;
 
 export interface ElementFormatting {
   isBlock: boolean;

@@ -1,4 +1,4 @@
-import { readFormula } from '../selection/formulas';
+import { readFormula, readMathText } from '../selection/formulas';
 import { escapeText, renderTag, type Attribute } from './markup';
 import { MATHML_ATTRIBUTE_NAMES, MATHML_TAG_NAMES } from './sanitizeCopy';
 
@@ -11,9 +11,7 @@ function renderMathElement(element: Element): string {
     .filter((name) => MATHML_ATTRIBUTE_NAMES.has(name))
     .map((name): Attribute => [name, element.getAttribute(name) ?? '']);
 
-  let content = element.firstElementChild
-    ? ''
-    : escapeText(element.textContent.replace(/[ \t\n]+/g, ' ').replace(/^ | $/g, ''));
+  let content = element.firstElementChild ? '' : escapeText(readMathText(element));
   for (let child = element.firstElementChild; child; child = child.nextElementSibling) {
     content += renderMathElement(child);
   }

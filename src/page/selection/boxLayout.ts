@@ -3,10 +3,10 @@ import { joinTokens, splitEdgeWhitespace, type Separator, type Token } from './t
 
 const PARAGRAPH_SELECTOR = 'p,h1,h2,h3,h4,h5,h6';
 /** Smaller margins, in CSS pixels, do not look like a space or a blank line. */
-const MIN_SPACE_MARGIN = 4;
+export const MIN_SPACE_MARGIN = 4;
 const MIN_PARAGRAPH_MARGIN = 8;
 /** A letter, and the quotation mark that may precede it. */
-const MAX_DROP_CAP_LENGTH = 2;
+export const MAX_DROP_CAP_LENGTH = 2;
 
 function getInlineSeparators(margin: string): Separator[] {
   return parseFloat(margin) >= MIN_SPACE_MARGIN ? ['space'] : [];

@@ -7,26 +7,26 @@ export const FORMULA_SELECTOR =
 /** One letter, one number, or one parenthesised group. */
 const OPERAND_PATTERN = /^(.\p{M}*|[\d.]*|\([^()]*\))$/u;
 
-const COMBINING_ACCENTS: Record<string, string> = {
-  '^': '\u0302',
-  '~': '\u0303',
-  '¯': '\u0304',
-  '‾': '\u0304',
-  ˉ: '\u0304',
-  '˙': '\u0307',
-  '→': '\u20d7',
-  '\u20d7': '\u20d7',
-};
+const COMBINING_ACCENTS = new Map([
+  ['^', '\u0302'],
+  ['~', '\u0303'],
+  ['¯', '\u0304'],
+  ['‾', '\u0304'],
+  ['ˉ', '\u0304'],
+  ['˙', '\u0307'],
+  ['→', '\u20d7'],
+  ['\u20d7', '\u20d7'],
+]);
 
-const DOUBLE_STRUCK_LETTERS: Record<string, string> = {
-  C: 'ℂ',
-  E: '𝔼',
-  N: 'ℕ',
-  P: 'ℙ',
-  Q: 'ℚ',
-  R: 'ℝ',
-  Z: 'ℤ',
-};
+const DOUBLE_STRUCK_LETTERS = new Map([
+  ['C', 'ℂ'],
+  ['E', '𝔼'],
+  ['N', 'ℕ'],
+  ['P', 'ℙ'],
+  ['Q', 'ℚ'],
+  ['R', 'ℝ'],
+  ['Z', 'ℤ'],
+]);
 
 function groupOperand(text: string): string {
   return OPERAND_PATTERN.test(text) ? text : `(${text})`;
@@ -45,11 +45,15 @@ function formatMultiscripts(element: Element, parts: string[]): string {
   return formatPairs(parts.slice(endIndex + 1)) + parts[0] + formatPairs(parts.slice(1, endIndex));
 }
 
+/** MathML collapses and trims ASCII whitespace, and keeps no-break spaces. */
+export function readMathText(element: Element): string {
+  return element.textContent.replace(/[ \t\n]+/g, ' ').replace(/^ | $/g, '');
+}
+
 function readLeaf(element: Element): string {
-  // MathML trims ASCII whitespace, and keeps no-break spaces.
-  const text = element.textContent.replace(/[ \t\n]+/g, ' ').replace(/^ | $/g, '');
+  const text = readMathText(element);
   const isDoubleStruck = element.getAttribute('mathvariant') === 'double-struck';
-  return (isDoubleStruck && DOUBLE_STRUCK_LETTERS[text]) || text;
+  return (isDoubleStruck && DOUBLE_STRUCK_LETTERS.get(text)) || text;
 }
 
 /** Writes presentation MathML on one line, adding parentheses where the layout did the grouping. */
@@ -75,7 +79,7 @@ function linearizeMathMl(element: Element): string {
       // TeX writes the degree sign as a raised ring operator.
       return first + (second === '∘' ? '°' : formatScripts('', second));
     case 'mover':
-      return groupOperand(first) + (COMBINING_ACCENTS[second] ?? formatScripts('', second));
+      return groupOperand(first) + (COMBINING_ACCENTS.get(second) ?? formatScripts('', second));
     case 'mmultiscripts':
       return formatMultiscripts(element, parts);
     case 'mfrac':

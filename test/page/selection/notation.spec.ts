@@ -98,6 +98,11 @@ describeQuotes('formulas', [
     'The mean x\u0304 fell',
   ],
   [
+    'a label that names an Object property is not an accent',
+    'So <math><mover><mo>→</mo><mtext>valueOf</mtext></mover></math> holds',
+    'So →ᵛᵃˡᵘᵉᴼᶠ holds',
+  ],
+  [
     'prescripts precede their base',
     'By <math><mmultiscripts><mi>C</mi><mprescripts/><none/><mn>14</mn></mmultiscripts></math> age',
     'By ¹⁴C age',
