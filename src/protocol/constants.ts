@@ -18,6 +18,7 @@ export const MAX_ANCHOR_CONTEXT_LENGTH = 1000;
 export const MAX_TEXT_FRAGMENT_LENGTH = 8000;
 export const MAX_PAGE_LABEL_LENGTH = 40;
 export const MAX_FIND_QUERY_LENGTH = 200;
+export const MAX_FAILURE_REASON_LENGTH = 500;
 /** Limit for any message, except the response to a pending `extractCopy` or `readPdfChunk`. */
 export const MAX_MESSAGE_LENGTH = 262_144;
 export const MAX_COPY_HTML_LENGTH = 8_000_000;

@@ -1,4 +1,4 @@
-import type { TextAnchor } from '../../protocol/anchor';
+import type { TextAnchor } from './anchor';
 
 /** A quote of this many characters is found again without its context, unless the page repeats it. */
 const DISTINCTIVE_QUOTE_LENGTH = 60;

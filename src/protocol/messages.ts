@@ -1,7 +1,12 @@
 // Page → app. A page posts each message as JSON through `window.ReactNativeWebView.postMessage`.
 import * as v from 'valibot';
 
-import { MAX_QUOTE_LENGTH, MAX_TITLE_LENGTH, MAX_URL_LENGTH } from './constants';
+import {
+  MAX_FAILURE_REASON_LENGTH,
+  MAX_QUOTE_LENGTH,
+  MAX_TITLE_LENGTH,
+  MAX_URL_LENGTH,
+} from './constants';
 
 const locationEntries = {
   /** Reported by the page, and therefore untrusted. */
@@ -32,7 +37,7 @@ export const pageMessageSchema = v.variant('kind', [
   v.object({
     kind: v.literal('failure'),
     requestId: v.number(),
-    reason: v.pipe(v.string(), v.maxLength(500)),
+    reason: v.pipe(v.string(), v.maxLength(MAX_FAILURE_REASON_LENGTH)),
   }),
 ]);
 export type PageMessage = v.InferOutput<typeof pageMessageSchema>;

@@ -1,7 +1,6 @@
+import { MAX_FAILURE_REASON_LENGTH } from '../../protocol/constants';
 import type { PageApi, PageHandlers, PageMethod, PageRequest } from '../../protocol/requests';
 import { postMessage } from './bridge';
-
-const MAX_REASON_LENGTH = 500;
 
 /** Dispatches each request to its handler, and posts the result or the failure. */
 export function createPageApi(): PageApi {
@@ -20,7 +19,7 @@ export function createPageApi(): PageApi {
       postMessage({
         kind: 'failure',
         requestId,
-        reason: String(error).slice(0, MAX_REASON_LENGTH),
+        reason: String(error).slice(0, MAX_FAILURE_REASON_LENGTH),
       });
     }
   }
