@@ -1,6 +1,6 @@
 import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import type { Server as HttpServer } from 'node:http';
+import { createServer, type AddressInfo, type Server } from 'node:net';
 
 export const LOOPBACK_ADDRESS = '127.0.0.1';
 
@@ -18,7 +18,7 @@ export async function findFreePort(): Promise<number> {
 }
 
 /** Stops listening and drops open connections. */
-export function closeServer(server: Server): void {
+export function closeServer(server: HttpServer): void {
   server.close();
   server.closeAllConnections();
 }

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { build, type BuildOptions } from 'esbuild';
 
 export const PROJECT_ROOT = path.resolve(__dirname, '../..');
-export const GENERATED_DIRECTORY = path.join(PROJECT_ROOT, 'src/generated');
+const GENERATED_DIRECTORY = path.join(PROJECT_ROOT, 'src/generated');
 
 /**
  * esbuild leaves non-ASCII characters in regular expression literals. A single one makes Hermes

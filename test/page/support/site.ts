@@ -1,6 +1,10 @@
-import { once } from 'node:events';
 import { createServer, type OutgoingHttpHeaders, type RequestListener } from 'node:http';
-import type { AddressInfo } from 'node:net';
+
+import {
+  closeServer,
+  listenOnLoopback,
+  LOOPBACK_ADDRESS,
+} from '../../../dev/server/loopbackServer';
 
 /** An HTTP server on loopback, private to one test. */
 export type Site = Awaited<ReturnType<typeof startSite>>;
@@ -14,10 +18,9 @@ export async function startSite() {
     const listener = listeners.get(path);
     if (listener) listener(request, response);
     else response.writeHead(404).end();
-  }).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
-  const origin = `http://127.0.0.1:${port}`;
+  });
+  const port = await listenOnLoopback(server);
+  const origin = `http://${LOOPBACK_ADDRESS}:${port}`;
 
   /** Answers requests for `path` with `listener`. Returns the URL. */
   function addRoute(path: string, listener: RequestListener) {
@@ -32,11 +35,6 @@ export async function startSite() {
     });
   }
 
-  function close() {
-    server.close();
-    server.closeAllConnections();
-  }
-
   return {
     origin,
     /** A second origin for the same routes. */
@@ -44,6 +42,6 @@ export async function startSite() {
     requestedPaths,
     addRoute,
     serveFile,
-    close,
+    close: () => closeServer(server),
   };
 }

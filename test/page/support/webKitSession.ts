@@ -1,9 +1,10 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createServer, type AddressInfo, type Server } from 'node:net';
+import { createServer } from 'node:net';
 
 import { expect } from '@playwright/test';
 
+import { findFreePort, listenOnLoopback } from '../../../dev/server/loopbackServer';
 import { VIEWPORT } from './browserDriver';
 
 const LAUNCH_TIMEOUT_MS = 30_000;
@@ -13,24 +14,6 @@ const SCRIPT_TIMEOUT_MS = 60_000;
 export interface WebKitSession {
   sendCommand(path: string, body: object): Promise<unknown>;
   close(): void;
-}
-
-/** Starts a loopback server that closes every connection. */
-async function startRefusingServer() {
-  const server = createServer((socket) => socket.destroy()).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  return server;
-}
-
-function getPort(server: Server) {
-  return (server.address() as AddressInfo).port;
-}
-
-async function findFreePort() {
-  const server = await startRefusingServer();
-  const port = getPort(server);
-  await once(server.close(), 'close');
-  return port;
 }
 
 async function callDriver(method: string, url: string, body?: object, signal?: AbortSignal) {
@@ -75,7 +58,8 @@ async function openWindow(driverUrl: string, proxyHost: string) {
 
 async function launchSession(): Promise<WebKitSession> {
   // Requests for any host but loopback go to a proxy that refuses them.
-  const proxyServer = (await startRefusingServer()).unref();
+  const proxyServer = createServer((socket) => socket.destroy()).unref();
+  const proxyPort = await listenOnLoopback(proxyServer);
   const port = await findFreePort();
   // In a process group of its own, the driver can be ended together with its browser.
   const driverProcess = spawn('WebKitWebDriver', [`--port=${port}`, '--host=127.0.0.1'], {
@@ -93,10 +77,7 @@ async function launchSession(): Promise<WebKitSession> {
   process.on('exit', stopDriver);
 
   try {
-    const sessionUrl = await openWindow(
-      `http://127.0.0.1:${port}`,
-      `127.0.0.1:${getPort(proxyServer)}`,
-    );
+    const sessionUrl = await openWindow(`http://127.0.0.1:${port}`, `127.0.0.1:${proxyPort}`);
     return {
       sendCommand: (path, body) => callDriver('POST', sessionUrl + path, body),
       close: stopDriver,
