@@ -31,7 +31,7 @@ const SECTIONS = [
   },
 ];
 
-export function createArticlePdf(): Promise<Buffer> {
+export function createSamplePdf(): Promise<Buffer> {
   const pdf = new PDFDocument({
     autoFirstPage: false,
     info: { Title: SAMPLE_PAGES.pdf.title, Author: AUTHOR },

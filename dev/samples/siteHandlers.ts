@@ -4,7 +4,7 @@ import { text } from 'node:stream/consumers';
 
 import sirv, { type Options } from 'sirv';
 
-import { createArticlePdf } from './articlePdf';
+import { createSamplePdf } from './articlePdf';
 import { SAMPLE_PAGES } from './catalog';
 import { serveSearchResults } from './searchResults';
 
@@ -66,7 +66,7 @@ function createLibraryHandler(pdf: Buffer): RequestListener {
 }
 
 export async function createSampleHandlers(): Promise<HandlersByHost> {
-  const pdf = await createArticlePdf();
+  const pdf = await createSamplePdf();
   return {
     'journal.test': createJournalHandler(pdf),
     'policy.test': createPolicyHandler(),

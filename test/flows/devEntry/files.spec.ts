@@ -1,4 +1,4 @@
-import { createArticlePdf } from '../../../dev/samples/articlePdf';
+import { createSamplePdf } from '../../../dev/samples/articlePdf';
 import { ARTICLE_QUOTES, expect, SAMPLE_PAGES, test } from '../support';
 
 test('a picked PDF opens offline, although its viewer is imported lazily', async ({ app }) => {
@@ -6,7 +6,7 @@ test('a picked PDF opens offline, although its viewer is imported lazily', async
   await app.setOffline(true);
 
   const openPicker = () => app.getButton('Open a PDF from Files').click();
-  await app.pickFile(openPicker, 'levy.pdf', await createArticlePdf());
+  await app.pickFile(openPicker, 'levy.pdf', await createSamplePdf());
 
   await expect((await app.view.getPage()).getByText('Emissions at berth')).toBeVisible();
 });

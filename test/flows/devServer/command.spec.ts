@@ -2,8 +2,9 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 
 import { expect, SAMPLE_PAGES, test } from '../support';
-import { waitUntil } from '../support/waitUntil';
 
+/** The command starts both Chromium and Metro. */
+const STARTUP_TIMEOUT_MS = 75_000;
 const APP_URL_PATTERN = /http:\/\/localhost:\d+/g;
 
 let command: ChildProcess;
@@ -18,11 +19,12 @@ function startCommand(environment: Record<string, string>) {
   command.stdout!.on('data', (chunk) => (output.stdout += chunk));
   command.stderr!.on('data', (chunk) => (output.stderr += chunk));
   const result = once(command, 'close').then(([exitCode]) => ({ exitCode, ...output }));
-  const waitForInstructions = () =>
-    waitUntil(
-      'the address is printed',
-      async () => /running at/.test(output.stdout) && output.stdout,
-    );
+
+  async function waitForInstructions() {
+    await expect.poll(() => output.stdout, { timeout: STARTUP_TIMEOUT_MS }).toContain('running at');
+    return output.stdout;
+  }
+
   return { result, waitForInstructions };
 }
 

@@ -35,7 +35,7 @@ test.describe('the copy of a web page', () => {
 
   test('keeps a found match on screen through a rotation', async ({ app, page }) => {
     await app.getButton('Find in page').click();
-    await page.keyboard.type('halfway');
+    await page.getByRole('textbox', { name: 'Find in page' }).fill('halfway');
     const match = (await app.view.getPage()).getByText('Halfway');
     await expect(match).toBeInViewport();
     await page.setViewportSize({ width: 740, height: 390 });

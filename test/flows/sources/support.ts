@@ -8,7 +8,7 @@ export const SAVED_COPY_LABEL = /^Saved copy from \d+ \w+ \d{4}$/;
 
 const FILLER = '<p>The board paid for dikes, pumps and sluices, and published its accounts.</p>';
 
-export const ARTICLE_HTML = `<!doctype html><title>${TITLE}</title>
+const ARTICLE_HTML = `<!doctype html><title>${TITLE}</title>
   <meta name="citation_title" content="${TITLE}">
   <meta name="citation_author" content="Anne Larivière">
   <meta name="citation_date" content="2019/04/22">

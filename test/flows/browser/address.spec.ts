@@ -1,4 +1,4 @@
-import { expect, SAMPLE_PAGES, test } from './support';
+import { expect, SAMPLE_PAGES, test } from '../support';
 
 const { article, policy } = SAMPLE_PAGES;
 

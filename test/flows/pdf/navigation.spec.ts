@@ -1,5 +1,5 @@
-import { createTextPdf } from '../fixtures/pdfFiles';
-import { expect, test, type AppDriver } from './support';
+import { createTextPdf } from '../../fixtures/pdfFiles';
+import { expect, test, type AppDriver } from '../support';
 
 const PDF_TEXT = 'The levy applies to every vessel.';
 const PDF_HEADERS = { 'content-type': 'application/pdf' };

@@ -1,12 +1,12 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { ARTICLE_QUOTES, expect, SAMPLE_PAGES, test, type AppDriver } from './support';
+import { ARTICLE_QUOTES, expect, SAMPLE_PAGES, test, type AppDriver } from '../support';
 
 const { article } = SAMPLE_PAGES;
-const BACKUP_BYTES = readFileSync(path.join(__dirname, '../fixtures/backup/format-1.zip'));
+const BACKUP_BYTES = readFileSync(path.join(__dirname, '../../fixtures/backup/format-1.zip'));
 const HYPOTHESIS_BYTES = readFileSync(
-  path.join(__dirname, '../fixtures/backup/hypothesis-export.json'),
+  path.join(__dirname, '../../fixtures/backup/hypothesis-export.json'),
 );
 
 /** Starts on Workspaces. */

@@ -1,4 +1,4 @@
-import { ARTICLE_QUOTES, expect, SAMPLE_PAGES, TABLET_VIEWPORT, test } from './support';
+import { ARTICLE_QUOTES, expect, SAMPLE_PAGES, TABLET_VIEWPORT, test } from '../support';
 
 const ANNOTATION = 'Half a thought';
 

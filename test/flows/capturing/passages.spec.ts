@@ -1,4 +1,4 @@
-import { expect, test } from './support';
+import { expect, test } from '../support';
 
 const QUOTE = 'The low-cost, R&D levy raised 14 million crowns in its first year.';
 const CHANGED_QUOTE = QUOTE.replace('14', '19');

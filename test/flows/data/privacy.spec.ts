@@ -2,15 +2,14 @@ import { readdirSync } from 'node:fs';
 
 import type { BrowserContext, Request } from '@playwright/test';
 
-import { SOCKET_WORKER_PATH } from '../../dev/streamProtocol';
-import { ARTICLE_QUOTES, expect, SAMPLE_PAGES, test, type AppDriver } from './support';
-import { EXPORT_DIRECTORY } from './support/appExport';
-import { signInToLibrary } from './support/signIn';
+import { SOCKET_WORKER_PATH } from '../../../dev/streamProtocol';
+import { COPY_VIEWER_URL } from '../../../src/protocol/copyViewer';
+import { ARTICLE_QUOTES, expect, SAMPLE_PAGES, test, type AppDriver } from '../support';
+import { EXPORT_DIRECTORY } from '../support/appExport';
+import { signInToLibrary } from '../support/signIn';
 
 const { article, login, pdf } = SAMPLE_PAGES;
 const IMAGE_QUOTE = 'See ![chart](https://policy.test/chart.png) for details.';
-/** The base URL of the saved copy viewer, whose document the app supplies. */
-const SAVED_COPY_URL = 'https://saved-copy.invalid/';
 
 function recordRequests(context: BrowserContext) {
   const requests: Request[] = [];
@@ -91,7 +90,8 @@ test('a whole visit requests nothing but the pages that were loaded', async ({
       article.url,
       'https://journal.test/site.css',
       pdf.url,
-      SAVED_COPY_URL,
+      // The app supplies this document itself.
+      COPY_VIEWER_URL,
     ]),
   );
 });

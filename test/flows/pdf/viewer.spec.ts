@@ -1,6 +1,6 @@
-import { createArticlePdf, createNumberedPdf } from '../fixtures/pdfFiles';
-import { createPdfListener } from '../fixtures/pdfResponses';
-import { expect, TABLET_VIEWPORT, test, type AppDriver } from './support';
+import { createArticlePdf, createNumberedPdf } from '../../fixtures/pdfFiles';
+import { createPdfListener } from '../../fixtures/pdfResponses';
+import { expect, TABLET_VIEWPORT, test, type AppDriver } from '../support';
 
 const FIRST_PAGE_COUNTER = 'p. 212 · 1 / 3';
 const SECOND_PAGE_COUNTER = 'p. 213 · 2 / 3';

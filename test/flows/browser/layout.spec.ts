@@ -1,4 +1,4 @@
-import { ARTICLE_QUOTES, expect, SAMPLE_PAGES, TABLET_VIEWPORT, test } from './support';
+import { ARTICLE_QUOTES, expect, SAMPLE_PAGES, TABLET_VIEWPORT, test } from '../support';
 
 test.beforeEach(async ({ app }) => {
   await app.createWorkspace('Climate policy');
@@ -12,7 +12,9 @@ test.describe('reading mode', () => {
   });
 
   test('fills the window until its button restores the bars', async ({ app, page }) => {
-    expect(await app.view.locator.boundingBox()).toEqual({ x: 0, y: 0, ...page.viewportSize() });
+    await expect
+      .poll(() => app.view.locator.boundingBox())
+      .toEqual({ x: 0, y: 0, ...page.viewportSize() });
 
     await app.getButton('Exit reading mode').click();
 
