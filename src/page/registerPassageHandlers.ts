@@ -4,7 +4,7 @@ import { describeRange } from './anchoring/describeRange';
 import { createTextFragment } from './anchoring/textFragment';
 import { htmlTextDocument } from './highlights/htmlTextDocument';
 import { createPassageHandlers } from './highlights/passageHandlers';
-import { postMessage } from './runtime/bridge';
+import { postHighlightTap } from './runtime/bridge';
 import type { SelectedQuote } from './selection/selectionTracker';
 
 async function createSnapshot({ range, ...quote }: SelectedQuote): Promise<SelectionSnapshot> {
@@ -25,7 +25,7 @@ export function registerPassageHandlers(): void {
   if (!runtime || runtime.hasPassageHandlers) return;
   runtime.hasPassageHandlers = true;
   runtime.registerHandlers({
-    ...createPassageHandlers(htmlTextDocument, (key) => postMessage({ kind: 'highlightTap', key })),
+    ...createPassageHandlers(htmlTextDocument, postHighlightTap),
 
     getSelection() {
       const quote = runtime.readSelection?.();

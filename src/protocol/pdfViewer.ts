@@ -3,6 +3,7 @@ import * as v from 'valibot';
 
 import { pdfPageSchema } from './anchor';
 import { MAX_TITLE_LENGTH, MAX_URL_LENGTH } from './constants';
+import { countSchema } from './countSchema';
 import {
   MAX_OUTLINE_ENTRY_COUNT,
   MAX_OUTLINE_TITLE_LENGTH,
@@ -10,7 +11,6 @@ import {
   MAX_PDF_READ_BYTES,
 } from './pdfConstants';
 
-const countSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 const urlSchema = v.pipe(v.string(), v.maxLength(MAX_URL_LENGTH));
 const labelSchema = pdfPageSchema.entries.label;
 

@@ -5,9 +5,9 @@ import * as v from 'valibot';
 import { pdfPageSchema, textAnchorSchema, textFragmentSchema, type Passage } from './anchor';
 import { citationMetadataSchema } from './citationMetadata';
 import { MAX_COPY_HTML_LENGTH, MAX_QUOTE_LENGTH, type CaptureType } from './constants';
+import { countSchema } from './countSchema';
 
 const quoteSchema = v.pipe(v.string(), v.maxLength(MAX_QUOTE_LENGTH));
-const countSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 
 const selectionSnapshotSchema = v.object({
   /** The exact quote, trimmed and cut to `MAX_QUOTE_LENGTH`. */

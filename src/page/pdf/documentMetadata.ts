@@ -7,14 +7,14 @@ import { truncateText } from '../../protocol/truncateText';
 import { cleanValue, formatPageRange, parseFirst } from '../metadata/tagGroup';
 
 /** What authoring tools write when the author has set no title. */
-const JUNK_TITLE_PATTERNS = [
+const PLACEHOLDER_TITLE_PATTERNS = [
   /^microsoft (?:office )?(?:word|powerpoint|excel) - /i,
   /\.(?:docx?|pptx?|xlsx?|odt|rtf|wpd|txt|tex|dvi|e?ps|pdf|indd|qx[dp]|fm|tiff?|jpe?g)$/i,
   /^\(?(?:untitled|unknown|no title|unbenannt|sans titre|document|presentation|slide|layout|scan|print)(?: document)?[-\s]*\d*\)?$/i,
   /^(?:title|powerpoint presentation|no job name|about:blank)$/i,
   /^[^\p{L}\p{N}]*$/u,
 ];
-const JUNK_AUTHOR_PATTERN =
+const PLACEHOLDER_AUTHOR_PATTERN =
   /^(?:unknown|admin(?:istrator)?|owner|(?:microsoft office |windows )?user)$/i;
 
 export interface EmbeddedMetadata {
@@ -46,12 +46,12 @@ export function readCitationMetadata(
   const getXmp = (name: string): string => listXmp(name).at(0) ?? '';
 
   const title = listStrings(getXmp('dc:title'), info.Title).find(
-    (candidate) => !JUNK_TITLE_PATTERNS.some((pattern) => pattern.test(candidate)),
+    (candidate) => !PLACEHOLDER_TITLE_PATTERNS.some((pattern) => pattern.test(candidate)),
   );
   const authorText = listStrings(info.Author).at(0) ?? '';
   const creators = listXmp('dc:creator');
   const authorNames = (creators.length > 0 ? creators : [authorText]).filter(
-    (name) => !JUNK_AUTHOR_PATTERN.test(name),
+    (name) => !PLACEHOLDER_AUTHOR_PATTERN.test(name),
   );
   const identifiers = listXmp('prism:doi', 'pdfx:doi', 'crossmark:doi', 'dc:identifier');
   const pageRange = formatPageRange(getXmp('prism:startingpage'), getXmp('prism:endingpage'));

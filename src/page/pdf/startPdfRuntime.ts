@@ -2,7 +2,7 @@ import { fromByteArray } from 'base64-js';
 
 import type { CitationMetadata } from '../../protocol/citationMetadata';
 import { createPassageHandlers } from '../highlights/passageHandlers';
-import { postMessage, startPageRuntime } from '../runtime';
+import { postHighlightTap, startPageRuntime } from '../runtime';
 import type { PdfFile } from './file/pdfFile';
 import { PdfTextDocument } from './pdfTextDocument';
 import { createSelectionReader } from './selectionReader';
@@ -41,7 +41,7 @@ export function startPdfRuntime({
   startPageRuntime({
     readSelectedText,
     createHandlers: () => ({
-      ...createPassageHandlers(textDocument, (key) => postMessage({ kind: 'highlightTap', key })),
+      ...createPassageHandlers(textDocument, postHighlightTap),
       getSelection,
       clearSelection() {
         window.getSelection()?.removeAllRanges();

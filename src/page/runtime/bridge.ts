@@ -28,3 +28,7 @@ export function postMessage<Message extends { kind: string } = PageMessage>(
 ): void {
   window.ReactNativeWebView?.postMessage(JSON.stringify(message));
 }
+
+export function postHighlightTap(key: number): void {
+  postMessage({ kind: 'highlightTap', key });
+}

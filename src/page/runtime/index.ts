@@ -6,7 +6,7 @@ import { observeLocation, readLocation } from './location';
 import { createPageApi } from './requests';
 import { createSelectionReporter } from './selectionReporter';
 
-export { postMessage } from './bridge';
+export { postHighlightTap, postMessage } from './bridge';
 
 export interface PageRuntimeOptions {
   /** Called once per document, however often the script is injected. */

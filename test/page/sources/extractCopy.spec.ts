@@ -107,7 +107,7 @@ const MARKUP = {
   superscripts: '10<sup>6</sup> t of CO<span style="vertical-align:sub">2</span>',
   'a raised span': '10<span style="position:relative;top:-0.5em;font-size:70%">6</span> t',
   'a table': '<table><tr><th>Year<th>Rate<tr><td><td>5%</table>',
-  'a formula with a drawn twin': `<span class="katex"><span style="position:absolute;clip:rect(1px,1px,1px,1px)">
+  'a formula with MathML and a drawing': `<span class="katex"><span style="position:absolute;clip:rect(1px,1px,1px,1px)">
     <math><semantics><msup><mi>x</mi><mn>2</mn></msup><annotation>x^2</annotation></semantics></math>
     </span><span aria-hidden="true">x2</span></span> grows`,
   'a lettered list': '<ol start="3" style="list-style:lower-alpha"><li>Pay<li>Leave</ol>',

@@ -3,7 +3,7 @@ import type { PageHandlers } from '../../../protocol/requests';
 import { describeRange } from '../../anchoring/describeRange';
 import { htmlTextDocument } from '../../highlights/htmlTextDocument';
 import { createPassageHandlers } from '../../highlights/passageHandlers';
-import { postMessage } from '../../runtime';
+import { postHighlightTap } from '../../runtime';
 import { findMarkedRange } from '../passageMarkers';
 
 /** Replaces the anchor of a marked passage with one made from the copy's own text. */
@@ -14,8 +14,9 @@ async function translatePassage<Item extends Passage>(passage: Item): Promise<It
 }
 
 export function createMarkedPassageHandlers(): Partial<PageHandlers> {
-  const { setHighlights, revealPassage } = createPassageHandlers(htmlTextDocument, (key) =>
-    postMessage({ kind: 'highlightTap', key }),
+  const { setHighlights, revealPassage } = createPassageHandlers(
+    htmlTextDocument,
+    postHighlightTap,
   );
   let latestHighlights: Passage[] = [];
   return {
