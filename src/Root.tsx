@@ -2,6 +2,7 @@ import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
+import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -10,14 +11,18 @@ import { DatabaseErrorScreen } from './components/shell/DatabaseErrorScreen';
 import { FONT_SOURCES } from './design/fonts';
 import { AppContext } from './hooks/appContext';
 import { useStartup } from './hooks/useStartup';
+import { ColorSchemeContext } from './hooks/useTheme';
 import { routeContext } from './routeContext';
 import type { Services } from './services';
 import { deleteOrphanedData } from './workflows/archiveCleanup';
 
 void SplashScreen.preventAutoHideAsync();
 
-/** The whole app. Each entry point mounts it with its own `services`. */
-export function Root({ services }: { services: Services }): ReactElement | null {
+interface RootProps {
+  services: Services;
+}
+
+function AppContent({ services }: RootProps): ReactElement | null {
   const startup = useStartup(services);
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const isLoading = startup.phase === 'opening' || !(areFontsLoaded || fontError);
@@ -49,5 +54,15 @@ export function Root({ services }: { services: Services }): ReactElement | null 
         </KeyboardProvider>
       </GestureHandlerRootView>
     </AppContext>
+  );
+}
+
+/** The whole app. Each entry point mounts it with its own `services`. */
+export function Root({ services }: RootProps): ReactElement {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return (
+    <ColorSchemeContext value={scheme}>
+      <AppContent services={services} />
+    </ColorSchemeContext>
   );
 }

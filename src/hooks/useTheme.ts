@@ -1,4 +1,4 @@
-import { useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
 
 import { PALETTES, type ColorScheme, type Palette } from '../design/colors';
 
@@ -7,7 +7,10 @@ export interface Theme {
   colors: Palette;
 }
 
+/** The root subscribes to the system's appearance once, on behalf of every themed component. */
+export const ColorSchemeContext = createContext<ColorScheme>('light');
+
 export function useTheme(): Theme {
-  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = use(ColorSchemeContext);
   return { scheme, colors: PALETTES[scheme] };
 }

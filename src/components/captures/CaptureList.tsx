@@ -34,17 +34,19 @@ export const CaptureList = memo(function CaptureList({
   ...filter
 }: CaptureListProps): ReactElement {
   const captures = useCaptureList(filter);
+  const shownFilter = captures.data?.[0]?.filter;
   return (
     <QueryList
+      // New results start at the top, and render one screenful instead of the whole old window.
+      key={JSON.stringify(shownFilter)}
       query={captures}
       subject="captures"
       emptyState={<NoCaptures {...filter} />}
-      scrollResetKey={`${filter.type} ${filter.searchText}`}
       renderItem={({ item }) => (
         <CaptureCard
-          capture={item}
-          searchText={filter.searchText}
-          workspaceName={workspaces?.find(({ id }) => id === item.workspaceId)?.name}
+          capture={item.capture}
+          searchText={item.filter.searchText}
+          workspaceName={workspaces?.find(({ id }) => id === item.capture.workspaceId)?.name}
           isSelected={selectedCaptures?.has(item.id)}
           onToggleSelection={toggleCapture}
         />

@@ -25,11 +25,14 @@ export function TrailView({ workspaceId }: { workspaceId: string }): ReactElemen
   const trail = useQuery(
     'trail',
     useCallback(
-      () => repository.listTrail(workspaceId, deferredSearchText),
+      async () => ({
+        entries: await repository.listTrail(workspaceId, deferredSearchText),
+        shownSearchText: deferredSearchText,
+      }),
       [deferredSearchText, repository, workspaceId],
     ),
   );
-  const entries = trail.data ?? [];
+  const { entries = [], shownSearchText = '' } = trail.data ?? {};
   const isSearching = searchText !== '';
 
   function clearTrail(): void {
@@ -59,7 +62,8 @@ export function TrailView({ workspaceId }: { workspaceId: string }): ReactElemen
         onChangeText={(trailSearchText) => pane.setState({ trailSearchText })}
       />
       <QueryList
-        query={trail}
+        key={shownSearchText}
+        query={{ ...trail, data: trail.data?.entries }}
         subject="the trail"
         emptyState={
           isSearching ? (
@@ -72,13 +76,12 @@ export function TrailView({ workspaceId }: { workspaceId: string }): ReactElemen
             />
           )
         }
-        scrollResetKey={deferredSearchText}
         initialNumToRender={10}
         contentContainerStyle={{ paddingTop: SPACE.md }}
         renderItem={({ item, index }) => (
           <TrailRow
             entry={item}
-            searchText={deferredSearchText}
+            searchText={shownSearchText}
             isFirstOfDay={!isSameDay(item.lastVisitedAt, entries[index - 1]?.lastVisitedAt)}
             isLastOfDay={!isSameDay(item.lastVisitedAt, entries[index + 1]?.lastVisitedAt)}
           />

@@ -18,8 +18,7 @@ interface FormSheetProps {
 
 /**
  * The content of a sheet route. Cancel, Save and `saveError` are in the header, where no keyboard
- * can cover them. react-native-screens requires exactly one non-collapsable header and one scroll
- * view in a form sheet.
+ * can cover them.
  */
 export function FormSheet({
   accessibilityLabel,

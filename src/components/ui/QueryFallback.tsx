@@ -19,7 +19,14 @@ export function QueryFallback({ query, subject }: QueryFallbackProps): ReactElem
   const errorTitle = query.hasFailed ? `Couldn't load ${subject}` : undefined;
   useAnnouncement(errorTitle);
   if (!errorTitle) {
-    return <ActivityIndicator aria-label="Loading" color={colors.supporting} style={styles.fill} />;
+    return (
+      <ActivityIndicator
+        accessible
+        accessibilityLabel="Loading"
+        color={colors.supporting}
+        style={styles.fill}
+      />
+    );
   }
   return (
     <EmptyState icon="alert-circle" title={errorTitle} message="Nothing has been changed.">

@@ -78,6 +78,8 @@ export function ToastHost(): ReactElement {
 
   return (
     <Toaster
+      // The iOS window overlay is modal, and would hide the screen from VoiceOver.
+      fullWindowOverlay={false}
       position="bottom-center"
       offset={insets.bottom + BOTTOM_OFFSET}
       swipeToDismissDirection="left"

@@ -20,8 +20,8 @@ export interface TouchableProps extends Omit<
   'style' | 'children' | 'onPressIn' | 'onPressOut'
 > {
   ref?: Ref<View>;
-  /** Selects how far the control shrinks while it is pressed. */
-  feedback?: keyof typeof PRESSED_SCALE;
+  /** Selects how far the control shrinks while it is pressed. A row only dims. */
+  feedback?: keyof typeof PRESSED_SCALE | 'row';
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -35,23 +35,21 @@ export function Touchable({
   const [isPressed, setIsPressed] = useState(false);
   const isMotionReduced = useReducedMotion();
   const restingOpacity = pressableProps.disabled ? DISABLED_OPACITY : 1;
+  const Surface = feedback === 'row' ? Pressable : AnimatedPressable;
+  const scaleStyle = feedback !== 'row' && {
+    transform: [{ scale: isPressed && !isMotionReduced ? PRESSED_SCALE[feedback] : 1 }],
+    transitionProperty: 'transform' as const,
+    transitionDuration: `${isPressed ? DURATION_MS.pressIn : DURATION_MS.pressOut}ms` as const,
+    transitionTimingFunction: 'ease-out' as const,
+  };
 
   return (
-    <AnimatedPressable
+    <Surface
       role="button"
       {...pressableProps}
       onPressIn={() => setIsPressed(true)}
       onPressOut={() => setIsPressed(false)}
-      style={[
-        style,
-        {
-          opacity: isPressed ? PRESSED_OPACITY : restingOpacity,
-          transform: [{ scale: isPressed && !isMotionReduced ? PRESSED_SCALE[feedback] : 1 }],
-          transitionProperty: 'transform',
-          transitionDuration: isPressed ? DURATION_MS.pressIn : DURATION_MS.pressOut,
-          transitionTimingFunction: 'ease-out',
-        },
-      ]}
+      style={[style, { opacity: isPressed ? PRESSED_OPACITY : restingOpacity }, scaleStyle]}
     />
   );
 }

@@ -5,16 +5,27 @@ import type { CaptureFilter } from '../../services/repository/captures';
 import { useServices } from '../appContext';
 import { usePagedList, type PagedList } from '../usePagedList';
 
+export interface CaptureResult {
+  id: string;
+  capture: Capture;
+  /** The filter that found the capture. While a query runs, this is still the previous one. */
+  filter: CaptureFilter;
+}
+
 export function useCaptureList({
   workspaceId,
   type,
   searchText,
-}: CaptureFilter): PagedList<Capture> {
+}: CaptureFilter): PagedList<CaptureResult> {
   const { repository } = useServices();
   return usePagedList(
     'captures',
     useCallback(
-      (pagination) => repository.listCaptures({ workspaceId, type, searchText }, pagination),
+      async (pagination) => {
+        const filter = { workspaceId, type, searchText };
+        const { items, nextCursor } = await repository.listCaptures(filter, pagination);
+        return { items: items.map((capture) => ({ id: capture.id, capture, filter })), nextCursor };
+      },
       [repository, searchText, type, workspaceId],
     ),
   );

@@ -3,6 +3,7 @@
 
 export const LINE_BREAK_PATTERN = /\r\n|\r|\n/;
 
+const INLINE_MARKUP_PATTERN = /[\\&`*_~<[\]]/;
 /** A backslash before ASCII punctuation or at the end of a line. */
 const ACTIVE_BACKSLASH_PATTERN = /\\(?=[!-/:-@[-`{-~]|$)/gm;
 const ENTITY_PATTERN = /&(?=#?\w+;)/g;
@@ -40,6 +41,7 @@ function escapePairedDelimiters(text: string, pattern: RegExp): string {
 }
 
 function escapeInline(text: string, shouldEscapeBrackets: boolean): string {
+  if (!INLINE_MARKUP_PATTERN.test(text)) return text;
   let escapedText = text.replace(ACTIVE_BACKSLASH_PATTERN, '\\\\').replace(ENTITY_PATTERN, '\\&');
   escapedText = PAIRED_DELIMITER_PATTERNS.reduce(escapePairedDelimiters, escapedText);
   if (text.includes('>')) escapedText = escapedText.replace(/<(?=\S)/g, '\\<');
