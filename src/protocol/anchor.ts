@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { MAX_RIVAL_CONTEXT_COUNT, RIVAL_CONTEXT_LENGTH } from './anchorLimits';
+import { MAX_COMPETING_CONTEXT_COUNT, COMPETING_CONTEXT_LENGTH } from './anchorLimits';
 import {
   MAX_ANCHOR_CONTEXT_LENGTH,
   MAX_ANCHOR_TEXT_LENGTH,
@@ -23,14 +23,14 @@ export const textAnchorSchema = v.object({
    * How well the most similar other passage of the page matched this anchor when it was made. A
    * later match that scores no better may be that other passage, and is rejected.
    */
-  rivalScore: v.optional(integerSchema),
-  /** As `rivalScore`, among the visible repetitions of `exact`. Absent when there were none. */
+  competingScore: v.optional(integerSchema),
+  /** As `competingScore`, among the visible repetitions of `exact`. Absent when there were none. */
   duplicateScore: v.optional(integerSchema),
   /** Folded text that stood beside similar passages near this one, and identifies them. */
-  rivalContexts: v.optional(
+  competingContexts: v.optional(
     v.pipe(
-      v.array(v.pipe(v.string(), v.maxLength(RIVAL_CONTEXT_LENGTH))),
-      v.maxLength(MAX_RIVAL_CONTEXT_COUNT),
+      v.array(v.pipe(v.string(), v.maxLength(COMPETING_CONTEXT_LENGTH))),
+      v.maxLength(MAX_COMPETING_CONTEXT_COUNT),
     ),
   ),
   /** Zero-based position among the visible repetitions that also share the whole context. */

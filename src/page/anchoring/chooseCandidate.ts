@@ -2,7 +2,7 @@
 import type { TextAnchor } from '../../protocol/anchor';
 import { MAX_ERROR_RATE, scoreTextAfter, scoreTextBefore, type Candidate } from './candidates';
 import type { Pattern } from './pattern';
-import { hasRivalContext } from './rivalContexts';
+import { hasCompetingContext } from './competingContexts';
 import { isOverlapping, sliceBefore, toTextSpan, type TextIndex, type TextSpan } from './textIndex';
 
 /** A side of the context agrees when this much of it matches: about three words. */
@@ -13,8 +13,8 @@ const MAX_ERROR_RATES = [0.15, 0.3, MAX_ERROR_RATE];
 const MIN_EVIDENCE = 28;
 /** An edited quote, or one whose duplicates are unknown, needs this length to stand alone. */
 const MIN_STANDALONE_LENGTH = 48;
-/** How much a rival's score can rise through unrelated edits around it. */
-const RIVAL_MARGIN = 8;
+/** How much a competing match's score can rise through unrelated edits around it. */
+const COMPETING_MARGIN = 8;
 /** An ideograph or kana carries as much information as several Latin letters. */
 const CJK_WEIGHT = 3;
 const CJK_PATTERN = /[\u3040-\u9fff]{2}/;
@@ -36,7 +36,7 @@ function countAgreeingSides(pattern: Pattern, candidate: Candidate, weight: numb
 
 /**
  * Deleting a quote moves its neighbour into its position, where it inherits one side of the context.
- * The neighbour gives itself away by matching the other side better than it matches the quote.
+ * The neighbour is recognised by matching the other side better than it matches the quote.
  */
 function isFormerNeighbor(text: string, pattern: Pattern, candidate: Candidate): boolean {
   const { prefix, quote, suffix, whole } = pattern;
@@ -66,7 +66,7 @@ function isAcceptable(
   const significantRatio = pattern.quote.replace(LEADER_PATTERN, '').length / pattern.quote.length;
   if (errorRate > significantRatio * MAX_ERROR_RATES[sideCount]) return false;
 
-  const isKnownExact = errorRate === 0 && anchor.rivalScore !== undefined;
+  const isKnownExact = errorRate === 0 && anchor.competingScore !== undefined;
   const minEvidence = sideCount > 0 || isKnownExact ? MIN_EVIDENCE : MIN_STANDALONE_LENGTH;
   if ((pattern.quote.length + score) * weight < minEvidence) return false;
 
@@ -74,17 +74,17 @@ function isAcceptable(
   // What remains may be only the quote's hidden text, such as the source of its formulas.
   if (isHidden && errorRate > 0 && anchor.visibleText) return false;
 
-  const scoreToBeat = errorRate === 0 && !isHidden ? anchor.duplicateScore : anchor.rivalScore;
-  // Text that was unique on the page cannot be a rival.
+  const scoreToBeat = errorRate === 0 && !isHidden ? anchor.duplicateScore : anchor.competingScore;
+  // Text that was unique on the page cannot be a competing match.
   if (isKnownExact && scoreToBeat === undefined) return true;
-  if (scoreToBeat !== undefined && score <= scoreToBeat + RIVAL_MARGIN) return false;
+  if (scoreToBeat !== undefined && score <= scoreToBeat + COMPETING_MARGIN) return false;
   return (
-    !hasRivalContext(index.folded, anchor, pattern, candidate) &&
+    !hasCompetingContext(index.folded, anchor, pattern, candidate) &&
     !isFormerNeighbor(index.folded, pattern, candidate)
   );
 }
 
-/** An imported anchor records no rivals, so its candidate must outscore those of the current page. */
+/** An imported anchor records no competing matches, so its candidate must outscore those of the current page. */
 function isAmbiguous(
   index: TextIndex,
   pattern: Pattern,
@@ -96,7 +96,7 @@ function isAmbiguous(
     (other) =>
       !isOverlapping(other, candidate) &&
       other.errorRate <= candidate.errorRate + MAX_ERROR_RATES[0] &&
-      other.score + RIVAL_MARGIN >= candidate.score &&
+      other.score + COMPETING_MARGIN >= candidate.score &&
       !isSpanHidden(index, other),
   );
 }
@@ -124,6 +124,6 @@ export function chooseCandidate(
           isSpanHidden(index, best))),
   );
   const chosen = replacement ?? best;
-  const isImported = anchor.rivalScore === undefined;
+  const isImported = anchor.competingScore === undefined;
   return isImported && isAmbiguous(index, pattern, chosen, candidates) ? null : chosen;
 }

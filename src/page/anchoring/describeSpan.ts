@@ -4,7 +4,7 @@ import { createCandidate, findCandidates, MAX_QUOTE_PENALTY, type Candidate } fr
 import { isSpanHidden } from './chooseCandidate';
 import { findIntactSpans, MAX_OCCURRENCE_COUNT } from './locateAnchors';
 import { createPattern, type Pattern } from './pattern';
-import { listRivalContexts } from './rivalContexts';
+import { listCompetingContexts } from './competingContexts';
 import { runInSlices, type Task } from './slices';
 import {
   findOccurrences,
@@ -21,8 +21,8 @@ const CONTEXT_LENGTHS = [64, 160, 480];
 /** How far the quote must outscore every other span, so that it still wins after edits. */
 const MIN_LEAD = 80;
 /** A nearer span aligns with the quote's own context, so its score says nothing about it. */
-const MIN_RIVAL_DISTANCE = 10;
-/** Higher than when locating, so that no rival which is found later is overlooked now. */
+const MIN_COMPETING_DISTANCE = 10;
+/** Higher than when locating, so that no competing match which is found later is overlooked now. */
 const MAX_GRAM_COUNT = 32;
 
 function readAnchor(index: TextIndex, foldedSpan: TextSpan, contextLength: number): TextAnchor {
@@ -40,7 +40,11 @@ function readAnchor(index: TextIndex, foldedSpan: TextSpan, contextLength: numbe
 }
 
 /** Finds the spans that could be taken for `ownSpan` once it is deleted, and that context can tell apart. */
-function* findRivals(index: TextIndex, pattern: Pattern, ownSpan: TextSpan): Task<Candidate[]> {
+function* findCompetingMatches(
+  index: TextIndex,
+  pattern: Pattern,
+  ownSpan: TextSpan,
+): Task<Candidate[]> {
   const { folded } = index;
   const { prefix, quote, suffix } = pattern;
   const candidates = yield* findCandidates(index, pattern, { maxGramCount: MAX_GRAM_COUNT });
@@ -51,7 +55,7 @@ function* findRivals(index: TextIndex, pattern: Pattern, ownSpan: TextSpan): Tas
   return candidates.filter(
     (candidate) =>
       !isOverlapping(candidate, ownSpan) &&
-      Math.abs(candidate.start - ownSpan.start) >= MIN_RIVAL_DISTANCE &&
+      Math.abs(candidate.start - ownSpan.start) >= MIN_COMPETING_DISTANCE &&
       candidate.score < prefix.length + suffix.length,
   );
 }
@@ -68,21 +72,26 @@ function* createAnchor(index: TextIndex, span: TextSpan): Task<TextAnchor | null
     anchor = readAnchor(index, ownSpan, contextLength);
     if (anchor.exact.length > MAX_ANCHOR_TEXT_LENGTH) return null;
     const pattern = createPattern(anchor);
-    const rivals = yield* findRivals(index, pattern, ownSpan);
-    const duplicate = rivals
+    const competingMatches = yield* findCompetingMatches(index, pattern, ownSpan);
+    const duplicate = competingMatches
       .sort((first, second) => second.score - first.score)
-      .find((rival) => rival.errorRate === 0 && !isSpanHidden(index, rival));
-    const rivalContexts = listRivalContexts(index.folded, pattern, ownSpan, rivals);
+      .find((match) => match.errorRate === 0 && !isSpanHidden(index, match));
+    const competingContexts = listCompetingContexts(
+      index.folded,
+      pattern,
+      ownSpan,
+      competingMatches,
+    );
     const intactSpans = findIntactSpans(index, pattern);
     const occurrenceIndex = intactSpans.filter(
       (intactSpan) => intactSpan.start < ownSpan.start && !isSpanHidden(index, intactSpan),
     ).length;
 
-    anchor.rivalScore = getBestScore(rivals);
+    anchor.competingScore = getBestScore(competingMatches);
     if (duplicate) anchor.duplicateScore = duplicate.score;
-    if (rivalContexts.length > 0) anchor.rivalContexts = rivalContexts;
+    if (competingContexts.length > 0) anchor.competingContexts = competingContexts;
     if (occurrenceIndex > 0) anchor.occurrenceIndex = occurrenceIndex;
-    const lead = pattern.prefix.length + pattern.suffix.length - anchor.rivalScore;
+    const lead = pattern.prefix.length + pattern.suffix.length - anchor.competingScore;
     if (intactSpans.length <= 1 && lead >= MIN_LEAD) break;
   }
   return anchor;

@@ -103,7 +103,7 @@ function* findSpan(index: TextIndex, anchor: TextAnchor, pattern: Pattern): Task
   const candidates = yield* findCandidates(index, pattern, {
     maxGramCount: MAX_GRAM_COUNT,
     isSufficient: (candidate) =>
-      anchor.rivalScore !== undefined &&
+      anchor.competingScore !== undefined &&
       hasIntactContext(pattern, candidate) &&
       !isSpanHidden(index, candidate),
   });

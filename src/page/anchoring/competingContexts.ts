@@ -1,17 +1,17 @@
-// Deleting a quote can move a similar passage into its position, where that rival inherits one side
-// of the context. Its other side still differs from the quote's, and identifies it.
+// Deleting a quote can move a competing match into its position, where it inherits one side of the
+// context. Its other side still differs from the quote's, and identifies it.
 import type { TextAnchor } from '../../protocol/anchor';
-import { MAX_RIVAL_CONTEXT_COUNT, RIVAL_CONTEXT_LENGTH } from '../../protocol/anchorLimits';
+import { MAX_COMPETING_CONTEXT_COUNT, COMPETING_CONTEXT_LENGTH } from '../../protocol/anchorLimits';
 import { BACKWARD, FORWARD, type Direction } from './alignment';
 import type { Pattern } from './pattern';
 import { sliceBefore, type TextSpan } from './textIndex';
 import { removeLoneSurrogates } from './typography';
 
-/** A rival that is further away, in folded characters, is unlikely to move next to the context. */
-const MAX_RIVAL_DISTANCE = 1000;
+/** A match that is further away, in folded characters, is unlikely to move next to the context. */
+const MAX_COMPETING_DISTANCE = 1000;
 /** A side that matches more than this share of the context is taken to be the quote's own. */
 const MAX_SHARED_RATIO = 0.75;
-/** How far the first difference can move between two alignments of the same rival. */
+/** How far the first difference can move between two alignments of the same competing match. */
 const ALIGNMENT_SLACK = 8;
 
 function countSharedLength(first: string, second: string, direction: Direction): number {
@@ -29,7 +29,7 @@ function readDivergences(
   { start, end }: TextSpan,
   slack: number,
 ): [before: string, after: string] {
-  const length = RIVAL_CONTEXT_LENGTH + 2 * slack;
+  const length = COMPETING_CONTEXT_LENGTH + 2 * slack;
   const sharedBefore = countSharedLength(prefix, text.slice(0, start), BACKWARD);
   const sharedAfter = countSharedLength(suffix, text.slice(end), FORWARD);
   const before = sliceBefore(text, start - sharedBefore + slack, length);
@@ -40,34 +40,34 @@ function readDivergences(
   ];
 }
 
-/** Returns the far-side context of the rivals that are nearest to `ownSpan`. */
-export function listRivalContexts(
+/** Returns the far-side context of the competing matches that are nearest to `ownSpan`. */
+export function listCompetingContexts(
   text: string,
   pattern: Pattern,
   ownSpan: TextSpan,
-  rivals: TextSpan[],
+  competingMatches: TextSpan[],
 ): string[] {
   const getDistance = ({ start, end }: TextSpan): number =>
     Math.max(ownSpan.start - end, start - ownSpan.end);
-  const contexts = rivals
-    .filter((rival) => getDistance(rival) <= MAX_RIVAL_DISTANCE)
+  const contexts = competingMatches
+    .filter((match) => getDistance(match) <= MAX_COMPETING_DISTANCE)
     .sort((first, second) => getDistance(first) - getDistance(second))
-    .map((rival) => {
-      const [before, after] = readDivergences(text, pattern, rival, 0);
-      return rival.start < ownSpan.start ? before : after;
+    .map((match) => {
+      const [before, after] = readDivergences(text, pattern, match, 0);
+      return match.start < ownSpan.start ? before : after;
     })
-    .filter((context) => context.length === RIVAL_CONTEXT_LENGTH)
+    .filter((context) => context.length === COMPETING_CONTEXT_LENGTH)
     .filter((context) => !pattern.whole.includes(context));
-  return [...new Set(contexts)].slice(0, MAX_RIVAL_CONTEXT_COUNT).map(removeLoneSurrogates);
+  return [...new Set(contexts)].slice(0, MAX_COMPETING_CONTEXT_COUNT).map(removeLoneSurrogates);
 }
 
-export function hasRivalContext(
+export function hasCompetingContext(
   text: string,
-  { rivalContexts = [] }: TextAnchor,
+  { competingContexts = [] }: TextAnchor,
   pattern: Pattern,
   candidate: TextSpan,
 ): boolean {
   return readDivergences(text, pattern, candidate, ALIGNMENT_SLACK).some((divergence) =>
-    rivalContexts.some((context) => divergence.includes(context)),
+    competingContexts.some((context) => divergence.includes(context)),
   );
 }
