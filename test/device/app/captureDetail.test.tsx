@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createCapture } from '../../unit/digest/support';
-import { advanceTime, pressButton, renderBrowser } from '../support/renderBrowser';
+import { advanceTime, pressButton, renderBrowser, renderPage } from '../support/renderBrowser';
 
 async function openCaptureDetail() {
   const { repository, workspaceId } = await renderBrowser();
@@ -34,4 +34,20 @@ test('an edit that failed to save can be retried after leaving', async () => {
   await pressButton('Retry');
 
   expect(await repository.getCapture(capture.id)).toMatchObject({ annotation: 'A note' });
+});
+
+test('a page that floods highlight taps cannot keep reopening the detail', async () => {
+  const { repository, workspaceId, webView } = await renderPage('https://example.org/levy', 'Levy');
+  const anchor = { exact: 'A quote', prefix: '', suffix: '' };
+  await act(() => repository.addCapture(createCapture({ workspaceId, anchor })));
+  await advanceTime();
+  const postTap = () => webView.postMessage({ kind: 'highlightTap', key: 0 });
+  for (let tapCount = 0; tapCount < 10; tapCount++) postTap();
+  await screen.findByLabelText('Annotation');
+
+  await pressButton('Go back');
+  postTap();
+  await advanceTime();
+
+  expect(screen.queryByLabelText('Annotation')).toBeNull();
 });
