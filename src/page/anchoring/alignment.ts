@@ -26,12 +26,14 @@ const MAIN_DIAGONAL = MAX_ERROR_COUNT + 1;
  * Aligns the starts (`FORWARD`) or ends (`BACKWARD`) of two strings for as long as they are similar.
  * This is Ukkonen's furthest-reaching edit distance with an X-drop cutoff, so the cost depends on
  * the number of errors and not on the product of the lengths.
+ *
+ * No offset is negated or multiplied by `direction`: that turns 0 into -0, after which JavaScript
+ * engines compute this loop, and every offset derived from it, in floating point.
  */
 export function alignEdges(expected: string, actual: string, direction: Direction): Alignment {
   const expectedLength = expected.length;
   const actualLength = actual.length;
-  const expectedOrigin = direction === FORWARD ? 0 : expectedLength - 1;
-  const actualOrigin = direction === FORWARD ? 0 : actualLength - 1;
+  const isForward = direction === FORWARD;
   const best: Alignment = { score: 0, errorCount: expectedLength, length: 0 };
   reaches[MAIN_DIAGONAL] = -1;
 
@@ -41,16 +43,19 @@ export function alignEdges(expected: string, actual: string, direction: Directio
     let isWithinDrop = false;
     let completeShift: number | null = null;
 
-    for (let shift = -errorCount; shift <= errorCount; shift++) {
-      const diagonal = MAIN_DIAGONAL + shift;
+    const lastDiagonal = MAIN_DIAGONAL + errorCount;
+    for (let diagonal = MAIN_DIAGONAL - errorCount; diagonal <= lastDiagonal; diagonal++) {
+      const shift = diagonal - MAIN_DIAGONAL;
       const limit = Math.min(expectedLength, actualLength - shift);
       let reach = Math.max(lowerReach, reaches[diagonal] + 1, reaches[diagonal + 1] + 1);
       reach = Math.min(reach, limit);
+      let index = isForward ? reach : expectedLength - 1 - reach;
+      const indexShift = isForward ? shift : actualLength - expectedLength - shift;
       while (
         reach < limit &&
-        expected.charCodeAt(expectedOrigin + direction * reach) ===
-          actual.charCodeAt(actualOrigin + direction * (reach + shift))
+        expected.charCodeAt(index) === actual.charCodeAt(index + indexShift)
       ) {
+        index += direction;
         reach++;
       }
       lowerReach = reaches[diagonal];
@@ -63,7 +68,7 @@ export function alignEdges(expected: string, actual: string, direction: Directio
         best.length = reach + shift;
       }
       isWithinDrop ||= score >= best.score - MAX_SCORE_DROP;
-      if (reach === expectedLength && (completeShift === null || shift < -completeShift)) {
+      if (reach === expectedLength && (completeShift === null || shift + completeShift < 0)) {
         completeShift = shift;
       }
     }

@@ -54,6 +54,21 @@ function isFormerNeighbor(text: string, pattern: Pattern, candidate: Candidate):
   );
 }
 
+/**
+ * The context can itself contain text like the quote, which survives the quote's deletion. It is
+ * recognised by its far side, which continues as it does within the context.
+ */
+function isPartOfContext(text: string, { prefix, suffix }: Pattern, candidate: Candidate): boolean {
+  const { start, end, prefixScore, suffixScore } = candidate;
+  const outerStart = start - MIN_SIDE_SCORE;
+  const outerEnd = end + MIN_SIDE_SCORE;
+  const isInPrefix = outerStart >= 0 && prefix.includes(text.slice(outerStart, end));
+  const isInSuffix = outerEnd <= text.length && suffix.includes(text.slice(start, outerEnd));
+  return (
+    (isInPrefix && prefixScore < MIN_SIDE_SCORE) || (isInSuffix && suffixScore < MIN_SIDE_SCORE)
+  );
+}
+
 function isAcceptable(
   index: TextIndex,
   anchor: TextAnchor,
@@ -80,7 +95,8 @@ function isAcceptable(
   if (scoreToBeat !== undefined && score <= scoreToBeat + COMPETING_MARGIN) return false;
   return (
     !hasCompetingContext(index.folded, anchor, pattern, candidate) &&
-    !isFormerNeighbor(index.folded, pattern, candidate)
+    !isFormerNeighbor(index.folded, pattern, candidate) &&
+    !isPartOfContext(index.folded, pattern, candidate)
   );
 }
 

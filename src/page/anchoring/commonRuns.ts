@@ -1,11 +1,13 @@
 import type { Task } from './slices';
-import type { TextIndex } from './textIndex';
+import { findOccurrences, type TextIndex } from './textIndex';
 
 const GRAM_LENGTH = 8;
 const GRAM_STRIDE = 4;
 /** The shortest common substring that always contains a sampled n-gram. */
 export const MIN_RUN_LENGTH = GRAM_LENGTH + GRAM_STRIDE - 1;
 const GRAMS_PER_STEP = 2048;
+/** The value at which an entry of `bucketSizes` saturates. */
+const MAX_BUCKET_SIZE = 255;
 const HASH_MULTIPLIER = 0x2c1b3c6d;
 
 /** A chained hash table of the n-grams that start at every `GRAM_STRIDE`th offset. */
@@ -67,6 +69,28 @@ function* buildGramTable(text: string): Task<GramTable> {
   return table;
 }
 
+/** Returns the run around the n-gram at `offset` of `pattern`, or null if it is too short. */
+function extendGram(
+  text: string,
+  pattern: string,
+  offset: number,
+  shift: number,
+): CommonRun | null {
+  const maxEnd = Math.min(pattern.length, text.length - shift);
+  let end = offset;
+  while (end < maxEnd && pattern.charCodeAt(end) === text.charCodeAt(end + shift)) end++;
+  if (end - offset < GRAM_LENGTH) return null;
+  let start = offset;
+  while (
+    start > 0 &&
+    start + shift > 0 &&
+    pattern.charCodeAt(start - 1) === text.charCodeAt(start - 1 + shift)
+  ) {
+    start--;
+  }
+  return end - start < MIN_RUN_LENGTH ? null : { start, end, shift };
+}
+
 function collectRuns(
   table: GramTable,
   text: string,
@@ -84,24 +108,40 @@ function collectRuns(
     for (let gram = lastGrams[bucket]; gram > 0; gram = previousGrams[gram]) {
       const shift = (gram - 1) * GRAM_STRIDE - offset;
       if ((runEndsByShift.get(shift) ?? 0) > offset) continue;
-      const minStart = Math.max(0, -shift);
-      const maxEnd = Math.min(pattern.length, text.length - shift);
-      let start = offset;
-      let end = offset;
-      while (end < maxEnd && pattern.charCodeAt(end) === text.charCodeAt(end + shift)) end++;
-      if (end - start < GRAM_LENGTH) continue;
-      while (
-        start > minStart &&
-        pattern.charCodeAt(start - 1) === text.charCodeAt(start - 1 + shift)
-      ) {
-        start--;
-      }
-      if (end - start < MIN_RUN_LENGTH) continue;
-      runs.push({ start, end, shift });
-      runEndsByShift.set(shift, end);
+      const run = extendGram(text, pattern, offset, shift);
+      if (!run) continue;
+      runs.push(run);
+      runEndsByShift.set(shift, run.end);
     }
   }
   return runs;
+}
+
+function getGramBucket({ lastGrams }: GramTable, text: string, start: number): number {
+  let hash = 0;
+  for (let offset = start; offset < start + GRAM_LENGTH; offset++) {
+    hash = rollHash(hash, text.charCodeAt(offset));
+  }
+  return getBucket(hash, lastGrams.length);
+}
+
+/** Like `findOccurrences` on `index.folded`, but avoids the scan once the n-gram table exists. */
+export function findFoldedOccurrences(index: TextIndex, query: string, limit: number): number[] {
+  const { folded } = index;
+  const table = gramTables.get(index);
+  if (!table || query.length < MIN_RUN_LENGTH) return findOccurrences(folded, query, limit);
+  const offsets: number[] = [];
+  // In each occurrence, exactly one of the first `GRAM_STRIDE` n-grams was sampled.
+  for (let queryOffset = 0; queryOffset < GRAM_STRIDE; queryOffset++) {
+    const bucket = getGramBucket(table, query, queryOffset);
+    if (table.bucketSizes[bucket] === MAX_BUCKET_SIZE) return findOccurrences(folded, query, limit);
+    for (let gram = table.lastGrams[bucket]; gram > 0; gram = table.previousGrams[gram]) {
+      const offset = (gram - 1) * GRAM_STRIDE - queryOffset;
+      if (offset >= 0 && folded.slice(offset, offset + query.length) === query)
+        offsets.push(offset);
+    }
+  }
+  return offsets.sort((first, second) => first - second).slice(0, limit);
 }
 
 /**

@@ -112,10 +112,14 @@ export function readNodeSlice({ node, start, end }: NodeSlice): string {
   return node.data.slice(start, end);
 }
 
-function isHidden(index: DomIndex, span: TextSpan): boolean {
-  return !listNodeSlices(index, span).some(
-    (slice) => /\S/.test(readNodeSlice(slice)) && isNodeVisible(slice.node),
-  );
+function isHidden({ text, nodes, nodeStarts, nodeEnds }: DomIndex, span: TextSpan): boolean {
+  let nodeIndex = findLowerBound(nodeEnds, span.start + 1);
+  for (; nodeIndex < nodes.length && nodeStarts[nodeIndex] < span.end; nodeIndex++) {
+    const start = Math.max(span.start, nodeStarts[nodeIndex]);
+    const end = Math.min(span.end, nodeEnds[nodeIndex]);
+    if (/\S/.test(text.slice(start, end)) && isNodeVisible(nodes[nodeIndex])) return false;
+  }
+  return true;
 }
 
 /** A float counts as inline, because it may be the drop cap of a word. */

@@ -4,17 +4,17 @@ import type { TextSpan } from './textIndex';
 /** Returns ranges that cover `span`: one for each tree, since a range cannot leave its root. */
 export function getSpanRanges(index: DomIndex, span: TextSpan): Range[] {
   const ranges: Range[] = [];
-  let previousRoot: Node | null = null;
-  for (const { node, start, end } of listNodeSlices(index, span)) {
-    const root = node.getRootNode();
-    if (root !== previousRoot) {
-      const range = node.ownerDocument.createRange();
-      range.setStart(node, start);
-      ranges.push(range);
-      previousRoot = root;
-    }
-    ranges[ranges.length - 1].setEnd(node, end);
-  }
+  const slices = listNodeSlices(index, span);
+  const roots = slices.map(({ node }) => node.getRootNode());
+  let first = slices[0];
+  slices.forEach((last, sliceIndex) => {
+    if (roots[sliceIndex] === roots[sliceIndex + 1]) return;
+    const range = first.node.ownerDocument.createRange();
+    range.setStart(first.node, first.start);
+    range.setEnd(last.node, last.end);
+    ranges.push(range);
+    first = slices[sliceIndex + 1];
+  });
   return ranges;
 }
 

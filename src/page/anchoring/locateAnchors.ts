@@ -1,15 +1,10 @@
 import type { TextAnchor } from '../../protocol/anchor';
 import { createCandidate, findCandidates, hasIntactContext } from './candidates';
 import { chooseCandidate, isSpanHidden } from './chooseCandidate';
+import { findFoldedOccurrences } from './commonRuns';
 import { createPattern, type Pattern } from './pattern';
 import { runInSlices, type Task } from './slices';
-import {
-  findOccurrences,
-  sliceBefore,
-  toTextSpan,
-  type TextIndex,
-  type TextSpan,
-} from './textIndex';
+import { sliceBefore, toTextSpan, type TextIndex, type TextSpan } from './textIndex';
 import { expandToTokenEdges } from './tokenEdges';
 import { collapseWhiteSpace, isSameWording } from './typography';
 
@@ -26,7 +21,7 @@ export interface AnchorMatch extends TextSpan {
 
 /** Returns the folded spans at which the quote occurs together with all of its context. */
 export function findIntactSpans(index: TextIndex, pattern: Pattern): TextSpan[] {
-  return findOccurrences(index.folded, pattern.whole, MAX_OCCURRENCE_COUNT).map((offset) => {
+  return findFoldedOccurrences(index, pattern.whole, MAX_OCCURRENCE_COUNT).map((offset) => {
     const start = offset + pattern.prefix.length;
     return { start, end: start + pattern.quote.length };
   });
@@ -75,22 +70,23 @@ function findVisibleIntactSpan(
 }
 
 /**
- * Scans the text once. A short or repeated quote cannot be accepted without its context, so the
+ * Searches the text once. A short or repeated quote cannot be accepted without its context, so the
  * context is then part of the search string, which also lets `indexOf` skip further.
  */
-function findFirstSpan(folded: string, anchor: TextAnchor, pattern: Pattern): TextSpan | null {
+function findFirstSpan(index: TextIndex, anchor: TextAnchor, pattern: Pattern): TextSpan | null {
   const { whole, prefix, quote } = pattern;
   const needsContext = quote.length < MIN_SCANNED_LENGTH || anchor.duplicateScore !== undefined;
-  const offset = folded.indexOf(needsContext ? whole : quote);
+  const [offset] = findFoldedOccurrences(index, needsContext ? whole : quote, 1);
+  if (offset === undefined) return null;
   const start = needsContext ? offset + prefix.length : offset;
-  return offset < 0 ? null : { start, end: start + quote.length };
+  return { start, end: start + quote.length };
 }
 
 function* findSpan(index: TextIndex, anchor: TextAnchor, pattern: Pattern): Task<TextSpan | null> {
   const { folded } = index;
   const { whole, prefix, quote, suffix } = pattern;
   if (!quote) return null;
-  const firstSpan = findFirstSpan(folded, anchor, pattern);
+  const firstSpan = findFirstSpan(index, anchor, pattern);
   if (firstSpan) {
     const isIntact =
       folded.endsWith(prefix, firstSpan.start) && folded.startsWith(suffix, firstSpan.end);

@@ -1,5 +1,6 @@
 import { CAPTURE_TYPES } from '../../protocol/constants';
 import type { PageHandlers, PassageHighlight } from '../../protocol/requests';
+import { mapInSteps, runInSlices } from '../anchoring/slices';
 import { observeHighlightTaps } from './highlightTaps';
 import { locatePassages } from './locatePassages';
 import { paintMark } from './marks';
@@ -19,13 +20,16 @@ export function createSetHighlightsHandler(
     const refreshNumber = ++startedCount;
     const highlights = currentHighlights;
     const locations = await locatePassages(textDocument, highlights);
+    const rangeLists = await runInSlices(
+      mapInSteps(locations, ({ snapshot, match }) => (match ? snapshot.getRanges(match) : [])),
+    );
     if (refreshNumber < paintedNumber) return;
     paintedNumber = refreshNumber;
 
     const targets = locations.flatMap(({ snapshot, match }, index) => {
       if (!match) return [];
       const { key, type } = highlights[index];
-      return { key, type, ranges: snapshot.getRanges(match), length: match.end - match.start };
+      return { key, type, ranges: rangeLists[index], length: match.end - match.start };
     });
     for (const type of CAPTURE_TYPES) {
       paintMark(

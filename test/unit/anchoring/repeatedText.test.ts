@@ -36,6 +36,25 @@ describe('a repeated phrase', () => {
     expectMatch(ORIGINAL, joinSentences(BEFORE, SECOND, AFTER), 'missing'));
 });
 
+test('a phrase is missing when an occurrence from within its suffix moves into its position', () =>
+  expectMatch(
+    joinSentences(
+      BEFORE,
+      'The ⟦harbour board⟧ annual report.',
+      'The harbour board. January 2008.',
+      AFTER,
+    ),
+    joinSentences(BEFORE, 'The harbour board. January 2008.', AFTER),
+    'missing',
+  ));
+
+test('a phrase is missing when similar text from within its prefix moves into its position', () =>
+  expectMatch(
+    joinSentences(BEFORE, 'Published 18 October 2016.', 'Retrieved 20 ⟦October 2018⟧.', AFTER),
+    joinSentences(BEFORE, 'Published 18 October 2016.', AFTER),
+    'missing',
+  ));
+
 test('a short phrase is missing when it recurs only in a new sentence', () =>
   expectMatch(
     joinSentences(BEFORE, 'They opposed the ⟦carbon levy⟧ at first.', AFTER),
