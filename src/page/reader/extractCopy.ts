@@ -8,9 +8,6 @@ import { getMarkerIds } from './passageMarkers';
 import { renderSnapshot } from './renderSnapshot';
 import { takeSnapshot } from './takeSnapshot';
 
-/** About ten times the size of the longest encyclopaedia articles. */
-const MAX_ELEMENT_COUNT = 250_000;
-
 const ABSENT_PASSAGE_NOTE =
   'Selected on the page, but not part of its text when this copy was saved:';
 
@@ -25,11 +22,6 @@ function renderAbsentPassage(anchor: TextAnchor): string {
 export async function extractCopy({
   passages,
 }: PageRequestParams['extractCopy']): Promise<PageResult<'extractCopy'>> {
-  const elementCount = document.getElementsByTagName('*').length;
-  if (elementCount > MAX_ELEMENT_COUNT) {
-    throw new Error(`The page has ${elementCount} elements; the limit is ${MAX_ELEMENT_COUNT}`);
-  }
-
   const snapshot = takeSnapshot();
   keepArticle(snapshot);
   const anchors = passages.map(({ anchor }) => anchor);

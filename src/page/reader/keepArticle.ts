@@ -1,29 +1,24 @@
 import { findArticleLeaves } from './findArticle';
+import { findDeclaredArticleLeaves } from './findDeclaredArticle';
 import {
   hasVisibleText,
   isIndivisible,
+  isPeripheral,
   keepNode,
   keepSubtree,
+  sumTextLengths,
   type Snapshot,
   type SnapshotElement,
-  type SnapshotLeaf,
 } from './snapshot';
 
 /** A page whose article is shorter than either limit is not an article, and is kept whole. */
 const MIN_ARTICLE_LENGTH = 500;
 const MIN_ARTICLE_FRACTION = 0.15;
 
-const PERIPHERAL_SELECTOR =
-  'nav,aside,footer,form,[role=navigation],[role=complementary],[role=dialog]';
-
-function sumTextLengths(leaves: SnapshotLeaf[]): number {
-  return leaves.reduce((total, { text }) => total + text.length, 0);
-}
-
 /** Readability drops headings, tables and whole sections that belong to the article's element. */
 function restoreContent(element: SnapshotElement, isInsideArticle: boolean): void {
-  const { tagName, isKept, isBlock, source, children } = element;
-  if (!isKept && (!isInsideArticle || (isBlock && source?.matches(PERIPHERAL_SELECTOR)))) return;
+  const { tagName, isKept, children } = element;
+  if (!isKept && (!isInsideArticle || isPeripheral(element))) return;
   // A list that Readability dropped is usually a menu.
   if (isIndivisible(element) && (isKept || tagName !== 'ul')) return keepSubtree(element);
 
@@ -36,7 +31,7 @@ function restoreContent(element: SnapshotElement, isInsideArticle: boolean): voi
 
 /** Marks the page's main content as kept. */
 export function keepArticle({ root, leaves }: Snapshot): void {
-  const articleLeaves = findArticleLeaves(root);
+  const articleLeaves = findDeclaredArticleLeaves(root) ?? findArticleLeaves(root);
   const pageLength = sumTextLengths(leaves.filter(hasVisibleText));
   const minLength = Math.max(MIN_ARTICLE_LENGTH, MIN_ARTICLE_FRACTION * pageLength);
   if (sumTextLengths(articleLeaves) < minLength) return keepSubtree(root);

@@ -1,5 +1,8 @@
 // A snapshot is the rendered page as plain objects. Each later step marks the nodes to keep.
 
+const PERIPHERAL_SELECTOR =
+  'nav,aside,footer,form,[role=navigation],[role=complementary],[role=dialog]';
+
 interface SnapshotBase {
   parent: SnapshotElement | null;
   isKept: boolean;
@@ -54,6 +57,14 @@ export function keepSubtree(node: SnapshotNode): void {
 
 export function hasVisibleText(leaf: SnapshotLeaf): boolean {
   return leaf.kind !== 'hidden' && /\S/.test(leaf.text);
+}
+
+export function sumTextLengths(leaves: SnapshotLeaf[]): number {
+  return leaves.reduce((total, { text }) => total + text.length, 0);
+}
+
+export function isPeripheral({ isBlock, source }: SnapshotElement): boolean {
+  return isBlock && source !== null && source.matches(PERIPHERAL_SELECTOR);
 }
 
 /** True for an element that misleads when a part is missing: a sentence, an item or a table row. */

@@ -1,8 +1,12 @@
 import { isElement, isText, listFlatChildren } from '../selection/flatTree';
 import { FORMULA_SELECTOR } from '../selection/formulas';
-import { isCollapsedDetail, isSubtreeHidden, isTextHidden } from '../selection/visibility';
+import { isCollapsedDetail, isTextHidden } from '../selection/visibility';
 import { isSpacedFrom, readFormatting } from './elementFormatting';
+import { isElementOmitted } from './omittedElements';
 import type { Snapshot, SnapshotElement, SnapshotLeaf } from './snapshot';
+
+/** About ten times the size of the longest encyclopaedia articles. */
+const MAX_ELEMENT_COUNT = 250_000;
 
 const SKIPPED_TAG_NAMES = new Set(
   'input link meta noscript script select style template textarea'.split(' '),
@@ -16,22 +20,9 @@ interface StyledElement {
   hasHiddenText?: boolean;
 }
 
-/** A rich text editor holds what the user typed, like a form field. */
-function isEditor(element: Element): boolean {
-  return element.hasAttribute('contenteditable') && (element as HTMLElement).isContentEditable;
-}
-
 /** A line break stays one, because between CJK characters it is not drawn as a space. */
 function collapseSpace(whitespace: string): string {
   return whitespace.includes('\n') ? '\n' : ' ';
-}
-
-/** Following siblings is several times faster than iterating over `childNodes`. */
-function listChildren(element: Element): Iterable<Node> {
-  if (element.shadowRoot || element.localName === 'slot') return listFlatChildren(element);
-  const children = [];
-  for (let child = element.firstChild; child; child = child.nextSibling) children.push(child);
-  return children;
 }
 
 function addElement(
@@ -53,9 +44,22 @@ function addElement(
   return element;
 }
 
-/** Reads the page, with its open shadow roots and same-origin frames, and changes nothing in it. */
+/**
+ * Reads the page, with its open shadow roots and same-origin frames, and changes nothing in it.
+ * Throws if together they have more than `MAX_ELEMENT_COUNT` elements.
+ */
 export function takeSnapshot(): Snapshot {
   const leaves: SnapshotLeaf[] = [];
+  let elementCount = 0;
+
+  function checkElementLimit(tree: Document | ShadowRoot): void {
+    elementCount += tree.querySelectorAll('*').length;
+    if (elementCount > MAX_ELEMENT_COUNT) {
+      throw new Error(
+        `The page has at least ${elementCount} elements; the limit is ${MAX_ELEMENT_COUNT}`,
+      );
+    }
+  }
 
   function addLeaf(
     parent: SnapshotElement | null,
@@ -77,17 +81,31 @@ export function takeSnapshot(): Snapshot {
     else addLeaf(parent, source, 'text', text.replace(/[ \t\r\n]{2,}/g, collapseSpace));
   }
 
+  function readChild(parent: SnapshotElement, styled: StyledElement, child: Node): void {
+    if (isText(child)) readText(parent, styled, child.data);
+    else if (isElement(child)) readElement(parent, child, styled.style);
+  }
+
   function readChildren(parent: SnapshotElement, styled: StyledElement): void {
-    const { source, style } = styled;
-    for (const child of listChildren(source)) {
-      if (isCollapsedDetail(child, source))
-        addLeaf(parent, source, 'hidden', child.textContent ?? '');
-      else if (isText(child)) readText(parent, styled, child.data);
-      else if (isElement(child)) readElement(parent, child, style);
+    const { source } = styled;
+    const { shadowRoot, localName } = source;
+    if (shadowRoot) checkElementLimit(shadowRoot);
+    if (shadowRoot || localName === 'slot' || localName === 'details') {
+      for (const child of listFlatChildren(source)) {
+        if (isCollapsedDetail(child, source))
+          addLeaf(parent, source, 'hidden', child.textContent ?? '');
+        else readChild(parent, styled, child);
+      }
+      return;
+    }
+    // Following siblings is several times faster than iterating over `childNodes`.
+    for (let child = source.firstChild; child; child = child.nextSibling) {
+      readChild(parent, styled, child);
     }
   }
 
   function readBody(parent: SnapshotElement | null, source: Element): SnapshotElement {
+    checkElementLimit(source.ownerDocument);
     const element = addElement(parent, source, 'div', true);
     readChildren(element, { source, style: getComputedStyle(source) });
     return element;
@@ -134,7 +152,7 @@ export function takeSnapshot(): Snapshot {
     const style = getComputedStyle(source);
     if (localName === 'iframe' || localName === 'frame') {
       if (style.visibility === 'visible') readFrame(parent, source as HTMLIFrameElement);
-    } else if (isEditor(source) || (localName !== 'rt' && isSubtreeHidden(source, style))) {
+    } else if (isElementOmitted(source, style)) {
       addLeaf(parent, source, 'hidden', source.textContent);
     } else if (source.matches(FORMULA_SELECTOR)) {
       addLeaf(

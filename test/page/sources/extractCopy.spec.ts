@@ -8,6 +8,26 @@ test('keeps the article and omits the rest, under Trusted Types', async ({ webVi
   expect(html).not.toMatch(/Site menu|Subscribe/);
 });
 
+test('finds an article that has no article element, under Trusted Types', async ({ webView }) => {
+  const pageHtml = createArticlePage().replaceAll('article>', 'div>');
+  await webView.openHtml(pageHtml, { headers: STRICT_HEADERS });
+  const html = await extractCopy(webView);
+  expect(html).toMatch(/In year 0.*In year 7/s);
+  expect(html).not.toMatch(/Site menu|Subscribe/);
+});
+
+test('omits a menu inside the article', async ({ webView }) => {
+  await webView.openHtml(createArticlePage('<ul><li><a href="/share">Share</a></li></ul>'));
+  expect(await extractCopy(webView)).not.toContain('Share');
+});
+
+test('keeps a list of prose with links inside the article', async ({ webView }) => {
+  await webView.openHtml(
+    createArticlePage('<ul><li>Rates fell in <a href="/1953">1953</a>.</li></ul>'),
+  );
+  expect(await extractCopy(webView)).toContain('<li>Rates fell in');
+});
+
 test('keeps all of a page that has no article, under Trusted Types', async ({ webView }) => {
   await webView.openHtml('<div class="sidebar">Opening hours</div>', { headers: STRICT_HEADERS });
   expect(await extractCopy(webView)).toContain('Opening hours');
@@ -37,10 +57,44 @@ test('omits form values and hidden text', async ({ webView }) => {
   expect(html).not.toContain('secret');
 });
 
+test('keeps a paragraph that is transparent until it is scrolled into view', async ({
+  webView,
+}) => {
+  await webView.openHtml(createArticlePage('<p style="opacity:0">The levy ended in 1953.</p>'));
+  expect(await extractCopy(webView)).toContain('<p>The levy ended in 1953.</p>');
+});
+
+test('omits transparent tooltips and hover controls', async ({ webView }) => {
+  await webView.openHtml(`<h2>Rates<a style="opacity:0">Permalink</a></h2>
+    <div style="opacity:0;position:absolute">Tooltip</div>`);
+  const html = await extractCopy(webView);
+  expect(html).toContain('Rates');
+  expect(html).not.toMatch(/Permalink|Tooltip/);
+});
+
 test('refuses a page above the element limit', async ({ webView }) => {
   await webView.openHtml(`<div hidden>${'<i></i>'.repeat(250_000)}</div>`);
   await expect(extractCopy(webView)).rejects.toThrow('the limit is 250000');
 });
+
+const INNER_TREES = [
+  { name: 'frames', hostHtml: '<iframe></iframe>', expression: 'host.contentDocument.body' },
+  {
+    name: 'shadow roots',
+    hostHtml: '<div></div>',
+    expression: 'host.attachShadow({ mode: "open" })',
+  },
+];
+
+for (const { name, hostHtml, expression } of INNER_TREES) {
+  test(`counts the elements of all ${name} towards the limit`, async ({ webView }) => {
+    await webView.openHtml(`<main>${hostHtml.repeat(2)}</main>`);
+    await webView.injectScript(`for (const host of document.querySelector('main').children) {
+      ${expression}.innerHTML = '<div hidden>' + '<i></i>'.repeat(125000) + '</div>';
+    }`);
+    await expect(extractCopy(webView)).rejects.toThrow('the limit is 250000');
+  });
+}
 
 const QUOTE_EXPRESSION = 'document.querySelector("#quote")';
 
