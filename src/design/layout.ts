@@ -21,3 +21,13 @@ export const CORNERS = {
 
 /** Centres content and limits its line length on wide windows. */
 export const CONTENT_COLUMN: ViewStyle = { width: '100%', maxWidth: 720, alignSelf: 'center' };
+
+/** A row in a card: a leading icon or tile, text, and a trailing control. */
+export const CARD_ROW: ViewStyle = {
+  minHeight: BUTTON_HEIGHT,
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: ROW_GAP,
+  paddingHorizontal: SPACE.md,
+  paddingVertical: ROW_GAP,
+};

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '../../design/icons';
-import { BUTTON_HEIGHT, ROW_GAP, SPACE } from '../../design/layout';
+import { CARD_ROW } from '../../design/layout';
 import { useBrowser } from '../../hooks/browser/browserContext';
 import { AppText } from '../ui/AppText';
 import { Excerpt } from '../ui/Excerpt';
@@ -43,13 +43,6 @@ export function DestinationRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: BUTTON_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: ROW_GAP,
-    paddingHorizontal: SPACE.md,
-    paddingVertical: SPACE.sm,
-  },
+  row: CARD_ROW,
   text: { flex: 1, gap: 2 },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BUTTON_HEIGHT, ROW_GAP, SPACE } from '../../design/layout';
+import { CARD_ROW } from '../../design/layout';
 import { useSavedCopy } from '../../hooks/sources/useSavedCopy';
 import type { Capture } from '../../lib/models/capture';
 import { formatSavedCopyLabel } from '../../lib/savedCopies/labels';
@@ -32,11 +32,5 @@ export function SavedCopyRow({ capture }: { capture: Capture }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: BUTTON_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: ROW_GAP,
-    paddingHorizontal: SPACE.md,
-  },
+  row: CARD_ROW,
 });

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BORDER_WIDTH, CORNERS, ROW_GAP, SPACE } from '../../design/layout';
+import { BORDER_WIDTH, CARD_ROW, CORNERS, SPACE } from '../../design/layout';
 import { useServices } from '../../hooks/appContext';
 import { useOpenInBrowser } from '../../hooks/useOpenInBrowser';
 import { useTheme } from '../../hooks/useTheme';
@@ -117,12 +117,6 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: borderRadius,
     borderBottomRightRadius: borderRadius,
   },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: ROW_GAP,
-    paddingHorizontal: SPACE.md,
-    paddingVertical: ROW_GAP,
-  },
+  row: CARD_ROW,
   text: { flex: 1, gap: 2 },
 });

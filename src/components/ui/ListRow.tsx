@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '../../design/icons';
-import { BUTTON_HEIGHT, ROW_GAP, SPACE } from '../../design/layout';
+import { CARD_ROW } from '../../design/layout';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -45,13 +45,6 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: BUTTON_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: ROW_GAP,
-    paddingHorizontal: SPACE.md,
-    paddingVertical: ROW_GAP,
-  },
+  row: CARD_ROW,
   text: { flex: 1, gap: 2 },
 });
