@@ -12,7 +12,8 @@ export default defineConfig({
   use: { launchOptions: createLoopbackLaunchOptions() },
   projects: [
     { name: 'page-chromium', testDir: 'test/page' },
-    { name: 'page-webkit', testDir: 'test/page' },
+    // Windows on one X display share the primary selection, so each would clear the other's.
+    { name: 'page-webkit', testDir: 'test/page', workers: 1 },
     { name: 'export', testDir: 'test/flows', testMatch: 'export.setup.ts', timeout: 900_000 },
     {
       name: 'flows',
