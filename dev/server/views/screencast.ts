@@ -8,6 +8,8 @@ const IDLE_DELAY_MS = 150;
 export interface Screencast {
   /** Reports that the app has drawn the last frame. */
   acknowledgeFrame(): void;
+  /** Call after a resize, whose only frame Chromium can drop. */
+  scheduleScreenshot(): void;
 }
 
 /** Sends one frame at a time. While the app is drawing, only the newest frame is kept. */
@@ -39,6 +41,11 @@ export async function startScreencast(
     if (size && lastStreamedImage === precedingImage) queueFrame({ jpegBase64: data, size });
   }
 
+  function scheduleScreenshot(): void {
+    clearTimeout(idleTimer);
+    idleTimer = setTimeout(() => runInBackground(queueScreenshot()), IDLE_DELAY_MS);
+  }
+
   session.on('Page.screencastFrame', ({ data, metadata, sessionId }) => {
     runInBackground(session.send('Page.screencastFrameAck', { sessionId }));
     const size = { width: metadata.deviceWidth, height: metadata.deviceHeight };
@@ -46,10 +53,9 @@ export async function startScreencast(
     // A screenshot makes Chromium repeat the current frame, which must not cause another one.
     if (data === lastStreamedImage) return;
     lastStreamedImage = data;
-    clearTimeout(idleTimer);
-    idleTimer = setTimeout(() => runInBackground(queueScreenshot()), IDLE_DELAY_MS);
+    scheduleScreenshot();
   });
   await session.send('Page.startScreencast', IMAGE_OPTIONS);
 
-  return { acknowledgeFrame: sendPendingFrame };
+  return { acknowledgeFrame: sendPendingFrame, scheduleScreenshot };
 }

@@ -49,7 +49,8 @@ export async function openView(
       case 'injectJavaScript':
         return session.send('Runtime.evaluate', { expression: command.script });
       case 'resize':
-        return page.setViewportSize(command.size);
+        await page.setViewportSize(command.size);
+        return screencast.scheduleScreenshot();
       case 'setColorScheme':
         return page.emulateMedia({ colorScheme: command.colorScheme });
       case 'acknowledgeFrame':
