@@ -59,7 +59,7 @@ for (const [name, headers] of Object.entries({
     view.sendCommand({ kind: 'loadUrl', url });
 
     await view.waitForEvent({ kind: 'download', url });
-    expect(await view.page.title()).toBe(article.title);
+    await expect(view.page).toHaveTitle(article.title);
   });
 }
 
